@@ -1,6 +1,5 @@
 export type ReminderTarget =
-  | {type: 'game'; eventId: string}
-  | {type: 'payment'; planId: string};
+  {type: 'game'; eventId: string} | {type: 'payment'; planId: string};
 
 export interface Reminder {
   id: string;

@@ -1,0 +1,3 @@
+export type PaymentParamList = {};
+
+export const paymentScreens = null;
