@@ -1,0 +1,54 @@
+import {
+  getBrightnessLevel,
+  setBrightnessLevel,
+} from '@adrianso/react-native-device-brightness';
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
+import {Platform} from 'react-native';
+import type {BrightnessService, WakeLockService} from '../display';
+import {createSerialQueue} from './serialQueue';
+
+const MAX_LEVEL = 1;
+const ANDROID_NO_OVERRIDE_LEVEL = -1;
+
+/** Android overrides only the app's window; iOS changes the system setting. */
+async function getRestoreLevel(): Promise<number> {
+  return Platform.OS === 'android'
+    ? ANDROID_NO_OVERRIDE_LEVEL
+    : getBrightnessLevel();
+}
+
+export function createBrightnessService(): BrightnessService {
+  const enqueueTask = createSerialQueue();
+  let shouldMaximize = false;
+  let restoreLevel: number | null = null;
+
+  // Applies only the latest request. iOS sets the level asynchronously, so a
+  // read directly after a restore could save MAX_LEVEL as the user's level.
+  async function applyLatestRequest(): Promise<void> {
+    if (shouldMaximize) {
+      restoreLevel ??= await getRestoreLevel();
+      await setBrightnessLevel(MAX_LEVEL);
+    } else if (restoreLevel !== null) {
+      await setBrightnessLevel(restoreLevel);
+      restoreLevel = null;
+    }
+  }
+
+  return {
+    maximize() {
+      shouldMaximize = true;
+      return enqueueTask(applyLatestRequest);
+    },
+    restore() {
+      shouldMaximize = false;
+      return enqueueTask(applyLatestRequest);
+    },
+  };
+}
+
+export function createWakeLockService(): WakeLockService {
+  return {acquire: activateKeepAwake, release: deactivateKeepAwake};
+}

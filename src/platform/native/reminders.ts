@@ -1,0 +1,47 @@
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  TriggerType,
+} from 'react-native-notify-kit';
+import type {Reminder} from '../../domain/types';
+import type {ReminderScheduler} from '../notifications';
+import {getNotificationPermission} from './notificationPermission';
+import {REMINDER_CHANNEL_ID, createNotification} from './reminderNotification';
+import {registerTapHandlers} from './reminderTaps';
+import {createSerialQueue} from './serialQueue';
+
+async function replaceReminders(reminders: Reminder[]): Promise<void> {
+  await notifee.cancelTriggerNotifications();
+  if (reminders.length === 0) {
+    return;
+  }
+
+  await notifee.createChannel({
+    id: REMINDER_CHANNEL_ID,
+    name: 'Reminders',
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
+  for (const reminder of reminders) {
+    // The library throws on a timestamp in the past.
+    if (reminder.triggerAt > Date.now()) {
+      await notifee.createTriggerNotification(createNotification(reminder), {
+        type: TriggerType.TIMESTAMP,
+        timestamp: reminder.triggerAt,
+        // The default type needs Android's exact-alarm permission.
+        alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+      });
+    }
+  }
+}
+
+export function createReminderScheduler(): ReminderScheduler {
+  // Without the queue, a sign-out could cancel while a sync is still scheduling.
+  const enqueueTask = createSerialQueue();
+
+  return {
+    getPermission: getNotificationPermission,
+    replaceAll: reminders => enqueueTask(() => replaceReminders(reminders)),
+    onOpen: registerTapHandlers(),
+  };
+}
