@@ -1,0 +1,86 @@
+import {useFormContext, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  detectCardType,
+  formatCardExpiry,
+  formatCardNumber,
+  formatSecurityCode,
+  getSecurityCodeLength,
+  isCardNumberComplete,
+  parseCardExpiry,
+  type CardText,
+} from '../domain/card';
+import {Chip} from './Chip';
+import {TextField} from './TextField';
+
+const BRAND_LABELS: Record<string, string> = {'american-express': 'Amex'};
+
+/**
+ * The card inputs of the enclosing FormProvider, whose values hold a CardText
+ * under `card`. Focus advances when a field is complete.
+ */
+export function CardFields({isDisabled = false}: {isDisabled?: boolean}) {
+  const {t} = useTranslation();
+  const {control, setFocus} = useFormContext<{card: CardText}>();
+  const numberText = useWatch({control, name: 'card.number'});
+  const cardType = detectCardType(numberText);
+  const sharedProps = {
+    control,
+    inputMode: 'numeric',
+    autoCorrect: false,
+    readOnly: isDisabled,
+  } as const;
+
+  return (
+    <View>
+      <TextField
+        {...sharedProps}
+        name="card.number"
+        label={t('payments.card.number')}
+        placeholder={t('payments.card.numberPlaceholder')}
+        icon="card"
+        autoComplete="cc-number"
+        formatText={formatCardNumber}
+        onChangeText={text => {
+          if (isCardNumberComplete(text)) {
+            setFocus('card.expiry');
+          }
+        }}
+        trailing={
+          cardType && (
+            <Chip label={BRAND_LABELS[cardType.type] ?? cardType.niceType} />
+          )
+        }
+      />
+      <View className="flex-row gap-3">
+        <TextField
+          {...sharedProps}
+          name="card.expiry"
+          label={t('payments.card.expiry')}
+          placeholder={t('payments.card.expiryPlaceholder')}
+          autoComplete="cc-exp"
+          formatText={formatCardExpiry}
+          onChangeText={text => {
+            if (parseCardExpiry(text)) {
+              setFocus('card.securityCode');
+            }
+          }}
+          className="flex-1"
+        />
+        <TextField
+          {...sharedProps}
+          name="card.securityCode"
+          label={t('payments.card.securityCode')}
+          placeholder={t('payments.card.securityCodePlaceholder', {
+            digitCount: getSecurityCodeLength(numberText),
+          })}
+          autoComplete="cc-csc"
+          secureTextEntry
+          formatText={formatSecurityCode}
+          className="flex-1"
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import fc from 'fast-check';
+import {
+  extractDigits,
+  formatCardExpiry,
+  formatCardNumber,
+  parseCardExpiry,
+} from './card';
+
+describe('formatCardNumber', () => {
+  it.each([
+    ['42424', '4242 4'],
+    ['4242 ', '4242'],
+    ['4242-4242-4242-4242', '4242 4242 4242 4242'],
+    ['378282246310005', '3782 822463 10005'],
+  ])('formats "%s" as "%s"', (text, expected) => {
+    expect(formatCardNumber(text)).toBe(expected);
+  });
+
+  it('keeps every digit of a number in order', () => {
+    fc.assert(
+      fc.property(fc.stringMatching(/^\d{0,19}$/), digits => {
+        expect(extractDigits(formatCardNumber(digits))).toBe(digits);
+      }),
+      {seed: 2027},
+    );
+  });
+});
+
+describe('formatCardExpiry', () => {
+  it.each([
+    ['1', '1'],
+    ['8', '08'],
+    ['082', '08 / 2'],
+    ['08 / ', '08'],
+    ['1/29', '01 / 29'],
+    ['12/2029', '12 / 2029'],
+  ])('formats "%s" as "%s"', (text, expected) => {
+    expect(formatCardExpiry(text)).toBe(expected);
+  });
+});
+
+describe('parseCardExpiry in October 2027', () => {
+  it.each([
+    ['10 / 27', 10, 2027],
+    ['01 / 2030', 1, 2030],
+  ])('parses "%s"', (text, expiryMonth, expiryYear) => {
+    expect(parseCardExpiry(text)).toEqual({expiryMonth, expiryYear});
+  });
+
+  it.each(['09 / 27', '13 / 29', '00 / 29', '08 / 2', '08 / 202', '08', ''])(
+    'rejects "%s"',
+    text => {
+      expect(parseCardExpiry(text)).toBeUndefined();
+    },
+  );
+});
