@@ -35,6 +35,12 @@ it('rejects a test card', () => {
   ]);
 });
 
+it('accepts time zone data that contains the digits of a test card', () => {
+  const code = 'var zone = "60 50|01213142424242424242424242|-1UQF0";';
+
+  expect(findViolations({...validBundle, code})).toEqual([]);
+});
+
 it('rejects bytecode over the size limit', () => {
   expect(findViolations({...validBundle, bytecodeBytes: 6_000_001})).toEqual([
     'bytecodeBytes 6000001 exceeds 6000000',

@@ -7,7 +7,7 @@ const FORBIDDEN_MODULE_PATTERNS = [
 
 // Every test login is at example.com. The email fields' hints are not logins.
 const TEST_LOGIN_PATTERN = /\b(?!(?:you|name)@)[\w.+-]+@example\.com\b/g;
-const TEST_CARD_PATTERN = /4242 ?4242 ?4242 ?4242/g;
+const TEST_CARD_PATTERN = /\b4242 ?4242 ?4242 ?4242\b/g;
 
 export interface ReleaseBundle {
   /** Relative to the project root, with forward slashes. */
