@@ -1,4 +1,11 @@
-import axios from 'axios';
+import axios, {type AxiosInstance} from 'axios';
+import type {School, TicketWallet, User} from '../src/domain/models';
+
+export interface DevSession {
+  token: string;
+  user: User;
+  school: School;
+}
 
 export interface InboxMessage {
   to: string;
@@ -20,30 +27,29 @@ export function createDevApi(baseURL: string) {
   const client = axios.create({baseURL, proxy: false});
 
   return {
+    client,
+
     /** Newest first. Without email, returns every recipient's messages. */
     async getInbox(email?: string): Promise<InboxMessage[]> {
       const {data} = await client.get('/dev/inbox', {params: {email}});
       return data.messages;
     },
 
-    async createSession(email: string): Promise<{token: string}> {
-      const {data} = await client.post('/dev/sessions', {email});
+    /** Signs in without a code. A new email needs schoolId. */
+    async createSession(email: string, schoolId?: string): Promise<DevSession> {
+      const {data} = await client.post('/dev/sessions', {email, schoolId});
       return data;
     },
 
-    async getTickets(token: string): Promise<{
-      tickets: {
-        id: string;
-        eventId: string;
-        typeName: string;
-        status: string;
-        number: string;
-        qrPayload: string;
-      }[];
-      events: {id: string; opponent: string; sport: string; startsAt: string}[];
-    }> {
-      const headers = {Authorization: `Bearer ${token}`};
-      const {data} = await client.get('/me/tickets', {headers});
+    /** Returns an axios instance that calls the API as email. */
+    async createUserClient(email: string): Promise<AxiosInstance> {
+      const {token} = await this.createSession(email);
+      return client.create({headers: {Authorization: `Bearer ${token}`}});
+    },
+
+    async getTicketWallet(email: string): Promise<TicketWallet> {
+      const userClient = await this.createUserClient(email);
+      const {data} = await userClient.get('/me/tickets');
       return data;
     },
   };

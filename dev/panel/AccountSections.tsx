@@ -1,12 +1,24 @@
+import type {Phone} from '../preview/createPhone';
+import {setPendingSession} from '../preview/pendingSession';
 import {TEST_CARDS, TEST_LOGINS} from '../testAccounts';
-import {CopyButton, Note, Row, Section} from './controls';
+import {ActionButton, CopyButton, Note, Row, Section} from './controls';
+import {devApi} from './queries';
 
-export function LoginSection() {
+export function LoginSection({phone}: {phone: Phone}) {
+  async function relaunchSignedIn(email: string) {
+    setPendingSession(await devApi.createSession(email));
+    phone.relaunchApp();
+  }
+
   return (
     <Section title="Test logins">
       {TEST_LOGINS.map(({email, description}) => (
         <Row key={email} label={email} detail={description}>
           <CopyButton text={email} />
+          <ActionButton
+            label="Sign in"
+            onClick={() => relaunchSignedIn(email)}
+          />
         </Row>
       ))}
     </Section>

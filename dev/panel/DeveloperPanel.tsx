@@ -26,7 +26,7 @@ export function DeveloperPanel({phone}: {phone: Phone}) {
       <div className="panel-columns">
         <div>
           <InboxSection />
-          <LoginSection />
+          <LoginSection phone={phone} />
           <CameraSection camera={services.camera} />
           <NotificationSection phone={phone} />
           <CardSection />

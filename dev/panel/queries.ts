@@ -4,7 +4,7 @@ import {FAN_EMAIL} from '../testAccounts';
 
 const INBOX_INTERVAL_MS = 1500;
 
-const devApi = createDevApi('/api');
+export const devApi = createDevApi('/api');
 
 // The panel keeps working while the phone is in airplane mode or in the background.
 const queryClient = new QueryClient({
@@ -30,10 +30,7 @@ export function useFanTickets() {
   return useQuery(
     {
       queryKey: ['fanTickets'],
-      queryFn: async () => {
-        const {token} = await devApi.createSession(FAN_EMAIL);
-        return devApi.getTickets(token);
-      },
+      queryFn: () => devApi.getTicketWallet(FAN_EMAIL),
     },
     queryClient,
   );

@@ -1,0 +1,31 @@
+import {defineConfig} from '@playwright/test';
+import {findChromium, PHONE_CONTEXT_OPTIONS} from './support/browser';
+import {getScreenshotSettings} from './support/screenshotSettings';
+
+export default defineConfig({
+  globalSetup: './support/globalSetup.ts',
+  outputDir: '../test-results',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: {timeout: 15_000},
+  use: {
+    ...PHONE_CONTEXT_OPTIONS,
+    launchOptions: {executablePath: findChromium()},
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    {name: 'flows', testMatch: '*.spec.ts'},
+    {
+      name: 'screens',
+      testMatch: '*.screens.ts',
+      use: {
+        contextOptions: {reducedMotion: 'reduce'},
+        deviceScaleFactor: getScreenshotSettings() ? 2 : 1,
+      },
+    },
+  ],
+});

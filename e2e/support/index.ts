@@ -1,0 +1,10 @@
+export {expect} from '@playwright/test';
+export {alterSignature} from '../../dev/alterSignature';
+export {queryDatabase} from '../../dev/stack/database';
+export {TEST_CARDS} from '../../dev/testAccounts';
+export {findAccessibilityViolations} from './accessibility';
+export {decodeQrCode} from './decodeQrCode';
+export type {Device} from './Device';
+export {test} from './fixtures';
+export type {Scenario} from './scenario';
+export {readSignInCode, signInThroughScreens} from './signIn';
