@@ -48,6 +48,7 @@ module.exports = function createPreviewConfig({
     performance: false,
     cache: {
       type: 'filesystem',
+      cacheDirectory: resolveFromRoot('build', 'webpack-cache'),
       buildDependencies: {
         config: [__filename, resolveFromRoot('babel.config.js')],
       },
