@@ -1,8 +1,9 @@
 import {defineConfig} from '@playwright/test';
 import {findChromium, PHONE_CONTEXT_OPTIONS} from './support/browser';
+import type {TestOptions} from './support/fixtures';
 import {getScreenshotSettings} from './support/screenshotSettings';
 
-export default defineConfig({
+export default defineConfig<TestOptions>({
   globalSetup: './support/globalSetup.ts',
   outputDir: '../test-results',
   fullyParallel: true,
@@ -23,6 +24,7 @@ export default defineConfig({
       name: 'screens',
       testMatch: '*.screens.ts',
       use: {
+        scenarioOptions: {schoolName: 'Riverton State'},
         contextOptions: {reducedMotion: 'reduce'},
         deviceScaleFactor: getScreenshotSettings() ? 2 : 1,
       },

@@ -4,9 +4,13 @@ import type {StackAddresses} from '../../dev/stack/startScratchStack';
 import {captureState, type CaptureOptions} from './captureState';
 import {ConsoleMonitor} from './ConsoleMonitor';
 import {Device} from './Device';
-import {createScenario, type Scenario} from './scenario';
+import {createScenario, type Scenario, type ScenarioOptions} from './scenario';
 
-interface TestFixtures {
+export interface TestOptions {
+  scenarioOptions: ScenarioOptions;
+}
+
+interface TestFixtures extends TestOptions {
   scenario: Scenario;
   /** The phone that `page` shows. The app starts on device.launch(). */
   device: Device;
@@ -33,7 +37,10 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     {scope: 'worker'},
   ],
 
-  scenario: async ({devApi}, provide) => provide(await createScenario(devApi)),
+  scenarioOptions: [{}, {option: true}],
+
+  scenario: async ({devApi, scenarioOptions}, provide) =>
+    provide(await createScenario(devApi, scenarioOptions)),
 
   consoleMonitor: [
     async ({context}, provide) => {

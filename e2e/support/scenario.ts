@@ -1,14 +1,32 @@
 import type {DevApi} from '../../dev/devApi';
-import type {School} from '../../src/domain/models';
+import type {School, Ticket, User} from '../../src/domain/models';
 
-/** A private copy of the seed, with schools and logins that no other test uses. */
+type LoginName = 'fan' | 'gate' | 'boxOffice' | 'staff' | 'otherStaff';
+
+export interface ScenarioOptions {
+  /** The default is "Riverton State" with a unique suffix. */
+  schoolName?: string;
+}
+
+/** A private copy of the seed. server/dev/README.md lists the keys of its records. */
 export interface Scenario {
   school: School;
   otherSchool: School;
-  emails: Record<'fan' | 'gate' | 'boxOffice' | 'staff' | 'otherStaff', string>;
+  logins: Record<LoginName, {token: string; user: User}>;
+  emails: Record<LoginName, string>;
+  eventIds: Record<string, string>;
+  ticketTypeIds: Record<string, string>;
+  planIds: Record<string, string>;
+  tickets: Record<string, Ticket>;
 }
 
-export async function createScenario(devApi: DevApi): Promise<Scenario> {
-  const {data} = await devApi.client.post('/dev/scenarios', {});
-  return data;
+export async function createScenario(
+  devApi: DevApi,
+  options: ScenarioOptions = {},
+): Promise<Scenario> {
+  const {data} = await devApi.client.post('/dev/scenarios', options);
+  const emails = Object.entries<{user: User}>(data.logins).map(
+    ([name, {user}]) => [name, user.email],
+  );
+  return {...data, emails: Object.fromEntries(emails)};
 }
