@@ -13,7 +13,7 @@ function createProject(platform, otherPlatform) {
   return {
     displayName: platform,
     preset: '@react-native/jest-preset',
-    roots: ['<rootDir>/src'],
+    roots: ['<rootDir>/src', '<rootDir>/scripts'],
     haste: {defaultPlatform: platform, platforms: [platform, 'native']},
     resolver: 'react-native-reanimated/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],

@@ -9,7 +9,10 @@ const themeColors = Object.fromEntries(
 const fontSize = Object.fromEntries(
   Object.entries(typography).map(([name, style]) => [
     name,
-    [`${style.fontSize}px`, `${style.lineHeight}px`],
+    // A line height would shift and clip the text of an iOS input.
+    style.lineHeight
+      ? [`${style.fontSize}px`, `${style.lineHeight}px`]
+      : `${style.fontSize}px`,
   ]),
 );
 

@@ -12,11 +12,12 @@ const weightClasses = {
 };
 
 type FontWeight = keyof typeof weightClasses;
-export type TextVariant = keyof typeof typography;
+export type TextVariant = Exclude<keyof typeof typography, 'input'>;
 
 const variants: Record<TextVariant, {className: string; weight: FontWeight}> = {
   jumbo: {className: 'text-jumbo', weight: 'bold'},
   display: {className: 'text-display tracking-[-1px]', weight: 'bold'},
+  figure: {className: 'text-figure tracking-[-1px]', weight: 'bold'},
   title: {className: 'text-title tracking-[-0.4px]', weight: 'bold'},
   heading: {className: 'text-heading', weight: 'semibold'},
   subheading: {className: 'text-subheading', weight: 'semibold'},

@@ -43,11 +43,11 @@ export function InputBox({
       {icon && <Icon name={icon} color={isFocused ? 'foreground' : 'muted'} />}
       <TextInput
         aria-label={label}
-        maxFontSizeMultiplier={typography.subheading.maxScale}
+        maxFontSizeMultiplier={typography.input.maxScale}
         keyboardAppearance={scheme}
         placeholderTextColor={colors.muted}
         cursorColor={colors.foreground}
-        className="min-w-0 flex-1 self-stretch px-0 py-2 font-medium text-subheading text-foreground"
+        className="min-w-0 flex-1 self-stretch px-0 py-2 font-medium text-input text-foreground"
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

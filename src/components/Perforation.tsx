@@ -2,20 +2,14 @@ import {View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import {useColors} from '../theme/ThemeScope';
 
-interface PerforationProps {
-  /** The colour behind the card. Defaults to the page background. */
-  notchColor?: string;
-}
-
 /** The tear line across a card that has 16 points of side padding. */
-export function Perforation({notchColor}: PerforationProps) {
+export function Perforation() {
   const colors = useColors();
-  const notchStyle = {backgroundColor: notchColor ?? colors.background};
   return (
     <View
       aria-hidden
       className="-mx-4 h-5 flex-row items-center gap-1.5 overflow-hidden">
-      <View className="-ml-2.5 size-5 rounded-full" style={notchStyle} />
+      <View className="-ml-2.5 size-5 rounded-full bg-background" />
       <View className="flex-1">
         <Svg width="100%" height={2}>
           <Line
@@ -29,7 +23,7 @@ export function Perforation({notchColor}: PerforationProps) {
           />
         </Svg>
       </View>
-      <View className="-mr-2.5 size-5 rounded-full" style={notchStyle} />
+      <View className="-mr-2.5 size-5 rounded-full bg-background" />
     </View>
   );
 }

@@ -1,10 +1,25 @@
+import type {PassSelection} from '../domain/passes';
+import {PastTicketsScreen} from '../screens/tickets/PastTicketsScreen';
+import {SchoolTicketsScreen} from '../screens/tickets/SchoolTicketsScreen';
+import {TicketDetailScreen} from '../screens/tickets/TicketDetailScreen';
+import type {School} from '../domain/models';
+import {MainStack} from './MainStack';
+
 export type TicketParamList = {
-  /** One game's tickets, or one season ticket's passes, opened at ticketId. */
-  TicketDetail:
-    | {mode: 'game'; eventId: string; ticketId?: string}
-    | {mode: 'season'; seasonTicketId: string; ticketId: string};
-  SchoolTickets: {schoolId: string};
-  PastTickets: {schoolId: string};
+  TicketDetail: PassSelection;
+  SchoolTickets: {school: School};
+  PastTickets: undefined;
 };
 
-export const ticketScreens = null;
+export const ticketScreens = (
+  <MainStack.Group>
+    <MainStack.Screen
+      name="TicketDetail"
+      component={TicketDetailScreen}
+      // The swipe-back gesture would compete with the carousel.
+      options={{animation: 'slide_from_bottom', gestureEnabled: false}}
+    />
+    <MainStack.Screen name="SchoolTickets" component={SchoolTicketsScreen} />
+    <MainStack.Screen name="PastTickets" component={PastTicketsScreen} />
+  </MainStack.Group>
+);

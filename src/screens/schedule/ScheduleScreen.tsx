@@ -1,5 +1,100 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {EmptyState} from '../../components/EmptyState';
+import {ErrorState} from '../../components/ErrorState';
+import {IconDisc} from '../../components/IconDisc';
+import {OfflineBanner} from '../../components/OfflineBanner';
+import {SchoolHeader} from '../../components/SchoolHeader';
+import {Screen} from '../../components/Screen';
+import {Skeleton, SkeletonBlock, SkeletonRows} from '../../components/Skeleton';
+import {listSports, selectSportEvents} from '../../domain/schedule';
+import {useEvents} from '../../hooks/schedule/useEvents';
+import {useSession} from '../../hooks/session/useSession';
+import {ScheduleList} from './components/ScheduleList';
+import {SportFilter} from './components/SportFilter';
 
 export function ScheduleScreen() {
-  return <View />;
+  const {t} = useTranslation();
+  const {school} = useSession();
+  const {data, snapshot, isOffline, isSyncing, sync} = useEvents();
+  const [chosenSport, setChosenSport] = useState<string | null>(null);
+
+  const sports = useMemo(() => listSports(data ?? []), [data]);
+  // The chosen sport can disappear with a sync or a change of school.
+  const sport = sports.find(name => name === chosenSport) ?? null;
+  const events = useMemo(
+    () => selectSportEvents(data ?? [], sport),
+    [data, sport],
+  );
+
+  function renderEmptyContent() {
+    if (snapshot) {
+      return (
+        <EmptyState
+          illustration={<IconDisc icon="calendar" size={96} />}
+          title={t('schedule.empty.title')}
+          message={t('schedule.empty.message', {school: school.name})}
+          action={{
+            label: t('schedule.empty.action'),
+            isLoading: isSyncing,
+            onPress: sync,
+          }}
+        />
+      );
+    }
+    if (isOffline) {
+      return (
+        <ErrorState
+          title={t('schedule.notLoaded.title')}
+          message={t('schedule.notLoaded.message')}
+          isRetrying={isSyncing}
+          onRetry={sync}
+        />
+      );
+    }
+    return (
+      <Skeleton>
+        <View className="flex-row gap-2">
+          <SkeletonBlock className="h-11 w-14 rounded-full" />
+          <SkeletonBlock className="h-11 w-24 rounded-full" />
+          <SkeletonBlock className="h-11 w-24 rounded-full" />
+        </View>
+        <SkeletonRows rowCount={6} />
+      </Skeleton>
+    );
+  }
+
+  return (
+    <Screen glow={school}>
+      <View className="px-gutter">
+        <SchoolHeader school={school} title={t('common.tabs.Schedule')} />
+      </View>
+      {sports.length > 1 && (
+        <SportFilter
+          sports={sports}
+          selectedSport={sport}
+          onSelect={setChosenSport}
+        />
+      )}
+      <ScheduleList
+        // Each school and sport opens at its own next game.
+        key={`${school.id}/${sport}`}
+        events={events}
+        school={school}
+        banner={
+          snapshot &&
+          isOffline && (
+            <OfflineBanner
+              title={t('schedule.offline')}
+              syncedAt={snapshot.syncedAt}
+              timezone={school.timezone}
+            />
+          )
+        }
+        empty={renderEmptyContent()}
+        onRefresh={sync}
+      />
+    </Screen>
+  );
 }
