@@ -31,6 +31,9 @@ type ResponseBody<Definition> = Definition extends {schema: z.ZodType}
     ? {body: Buffer}
     : {body?: undefined};
 
+/** Naming the statuses keeps TypeScript from widening a handler's to `number`. */
+type SuccessStatus = 200 | 201 | 202 | 204;
+
 type RouteResult<Responses> = {
   [Status in keyof Responses]: {status: Status} & ResponseBody<
     Responses[Status]
@@ -77,7 +80,7 @@ interface RouteDefinition<
       z.output<Body>
     >,
     dependencies: Dependencies,
-  ): Promise<NoInfer<RouteResult<Responses>>>;
+  ): Promise<{status: SuccessStatus} & RouteResult<Responses>>;
 }
 
 export interface Route extends RouteMetadata {

@@ -1,0 +1,109 @@
+import {STATE_NAMES} from './stateNames.js';
+
+/** Marks a term that holds a whole name or alias rather than one word. */
+const NAME_MARKER = '=';
+const MAXIMUM_TERM_LENGTH = 200;
+const MAXIMUM_QUERY_WORD_COUNT = 12;
+
+const FULL_WORD_BY_ABBREVIATION = new Map([
+  ['st', 'saint'],
+  ['mt', 'mount'],
+  ['ft', 'fort'],
+  ['univ', 'university'],
+]);
+const ABBREVIATION_BY_FULL_WORD = new Map(
+  [...FULL_WORD_BY_ABBREVIATION].map(([short, full]) => [full, short]),
+);
+const OPTIONAL_WORDS = new Set(['the', 'of', 'and', 'at']);
+/** Fans leave these out: "Texas A&M" means "Texas A&M University". */
+const GENERIC_AFFIX_PATTERN =
+  /^university of | (university|college|academy|high school|high)$/;
+
+/** Lower-case words without accents or punctuation; "A & M" becomes "am". */
+function splitIntoWords(text: string): string[] {
+  return (
+    text
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(/\p{M}|['’‘`ʻʼ]/gu, '')
+      .replace(
+        /\b(?:[a-z]\.){2,}/g,
+        initials => ` ${initials.replaceAll('.', '')} `,
+      )
+      .replace(/\b([a-z])(?: ?& ?| and )([a-z])\b/g, '$1$2')
+      .replace(/&(?=.*\S)/g, ' and ')
+      .match(/[\p{L}\p{N}]+/gu) ?? []
+  );
+}
+
+function createPhrase(words: string[]): string {
+  return words
+    .map(word => FULL_WORD_BY_ABBREVIATION.get(word) ?? word)
+    .join(' ')
+    .replace(/^the /, '');
+}
+
+function quoteTerm(term: string): string {
+  return `'${term.slice(0, MAXIMUM_TERM_LENGTH)}'`;
+}
+
+export function createSortName(name: string): string {
+  return splitIntoWords(name).join(' ').slice(0, MAXIMUM_TERM_LENGTH);
+}
+
+/** Returns the `tsvector` literal that a school is found by. */
+export function createSearchTerms(school: {
+  name: string;
+  aliases?: string[];
+  city: string;
+  state: string;
+}): string {
+  const {name, aliases = [], city, state} = school;
+  const names = [name, ...aliases].map(splitIntoWords);
+  const phrases = names
+    .map(createPhrase)
+    .flatMap(phrase => [phrase, phrase.replace(GENERIC_AFFIX_PATTERN, '')]);
+  const words = [
+    ...names.flat(),
+    ...splitIntoWords(`${city} ${state} ${STATE_NAMES[state] ?? ''}`),
+  ];
+  const synonyms = words.flatMap(
+    word =>
+      FULL_WORD_BY_ABBREVIATION.get(word) ??
+      ABBREVIATION_BY_FULL_WORD.get(word) ??
+      [],
+  );
+  const terms = new Set([
+    ...phrases.map(phrase => NAME_MARKER + phrase),
+    ...words,
+    ...synonyms,
+  ]);
+  return [...terms].map(quoteTerm).join(' ');
+}
+
+/** `tsquery` literals for one search, from the strictest to the loosest. */
+export interface TermQueries {
+  exactName: string;
+  namePrefix: string;
+  wholeWords: string;
+  wordPrefixes: string;
+}
+
+/** Returns null if `query` has no letters or digits. */
+export function createTermQueries(query: string): TermQueries | null {
+  const words = splitIntoWords(query).slice(0, MAXIMUM_QUERY_WORD_COUNT);
+  if (words.length === 0) {
+    return null;
+  }
+  const requiredWords = words.filter(word => !OPTIONAL_WORDS.has(word));
+  const terms = (requiredWords.length > 0 ? requiredWords : words).map(
+    quoteTerm,
+  );
+  const nameTerm = quoteTerm(NAME_MARKER + createPhrase(words));
+  return {
+    exactName: nameTerm,
+    namePrefix: `${nameTerm}:*`,
+    wholeWords: terms.join(' & '),
+    wordPrefixes: terms.map(term => `${term}:*`).join(' & '),
+  };
+}

@@ -1,0 +1,94 @@
+import {SignJWT} from 'jose';
+import type {GoogleCredentials} from './credentials.js';
+import {
+  formatEventName,
+  getLocalStartTime,
+  getPassColor,
+  type PassContent,
+} from './passContent.js';
+
+/** Google's limit for a JWT that is certain to be saved whole. */
+const MAXIMUM_JWT_LENGTH = 1800;
+/** Limits on each display text, tried in turn until the JWT fits. */
+const TEXT_LENGTH_LIMITS = [120, 60, 40, 24, 12];
+
+function truncateText(text: string, maximumLength: number): string {
+  const characters = [...text];
+  return characters.length > maximumLength
+    ? `${characters.slice(0, maximumLength - 1).join('')}…`
+    : text;
+}
+
+function createPayload(
+  issuerId: string,
+  content: PassContent,
+  maximumTextLength: number,
+) {
+  const {ticket, event, school} = content;
+  const createText = (text: string) => ({
+    defaultValue: {
+      language: 'en',
+      value: truncateText(text, maximumTextLength),
+    },
+  });
+  const startTime = getLocalStartTime(content);
+  // Google keeps the first class that is saved under an id, so a rescheduled
+  // game needs a new id for new passes to show the new time.
+  const revision = startTime.unix().toString(36);
+  const classId = `${issuerId}.${event.id}-${revision}`;
+  const seat = ticket.seat ?? ticket.lot;
+  return {
+    eventTicketClasses: [
+      {
+        id: classId,
+        issuerName: truncateText(school.name, maximumTextLength),
+        eventName: createText(formatEventName(event)),
+        reviewStatus: 'UNDER_REVIEW',
+        dateTime: {start: startTime.format()},
+        hexBackgroundColor: getPassColor(school),
+      },
+    ],
+    eventTicketObjects: [
+      {
+        id: `${issuerId}.${ticket.id}-${revision}`,
+        classId,
+        state: 'ACTIVE',
+        barcode: {
+          type: 'QR_CODE',
+          value: ticket.qrPayload,
+          alternateText: ticket.number,
+        },
+        ticketType: createText(ticket.typeName),
+        seatInfo: {
+          ...(seat && {seat: createText(seat)}),
+          gate: createText(ticket.gate ?? 'Any'),
+        },
+      },
+    ],
+  };
+}
+
+/** Returns a signed "Save to Google Wallet" JWT. */
+export async function createGooglePassJwt(
+  credentials: GoogleCredentials,
+  content: PassContent,
+  now: Date,
+): Promise<string> {
+  let jwt = '';
+  for (const maximumTextLength of TEXT_LENGTH_LIMITS) {
+    jwt = await new SignJWT({
+      typ: 'savetowallet',
+      origins: [],
+      payload: createPayload(credentials.issuerId, content, maximumTextLength),
+    })
+      .setProtectedHeader({alg: 'RS256', typ: 'JWT'})
+      .setIssuer(credentials.serviceAccountEmail)
+      .setAudience('google')
+      .setIssuedAt(now)
+      .sign(credentials.privateKey);
+    if (jwt.length < MAXIMUM_JWT_LENGTH) {
+      break;
+    }
+  }
+  return jwt;
+}
