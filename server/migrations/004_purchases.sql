@@ -12,8 +12,6 @@ CREATE TABLE orders (
   status text NOT NULL CHECK (status IN ('pending', 'completed', 'declined')),
   total_cents integer NOT NULL CHECK (total_cents >= 0),
   tendered_cents integer CHECK (tendered_cents >= total_cents),
-  -- A keyed hash of the request, which detects an id reused for another sale.
-  request_hash text,
   created_at timestamptz NOT NULL,
   UNIQUE (school_id, number)
 );

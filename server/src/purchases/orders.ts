@@ -19,7 +19,6 @@ export interface NewOrder {
   status: 'pending' | 'completed' | 'declined';
   totalCents: number;
   tenderedCents?: number | null;
-  requestHash?: string | null;
   createdAt: Date;
   /** At most one item per ticket type. */
   items: OrderItem[];
@@ -49,12 +48,11 @@ async function insertOrders(
     name: 'insert-orders',
     text: `INSERT INTO orders (id, school_id, number, event_id, user_id,
                                staff_user_id, channel, method, status, total_cents,
-                               tendered_cents, request_hash, created_at)
+                               tendered_cents, created_at)
            SELECT * FROM json_to_recordset($1) AS records (
              id text, "schoolId" text, number text, "eventId" text, "userId" text,
              "staffUserId" text, channel text, method text, status text,
-             "totalCents" integer, "tenderedCents" integer, "requestHash" text,
-             "createdAt" timestamptz)
+             "totalCents" integer, "tenderedCents" integer, "createdAt" timestamptz)
            ON CONFLICT (school_id, number) DO NOTHING
            RETURNING id`,
     values: [JSON.stringify(orders)],
