@@ -87,11 +87,16 @@ export class TestPhone {
     this.serve(data);
   }
 
-  /** Kills the app if it is running, then starts it. */
-  async launch(): Promise<void> {
+  /** Kills the app if it is running. */
+  quit(): void {
     this.unmountApp?.();
+    this.unmountApp = undefined;
     jest.clearAllTimers();
     jest.mocked(AppState.addEventListener).mockClear();
+  }
+
+  async launch(): Promise<void> {
+    this.quit();
     this.unmountApp = render(
       <App services={this.services} SafeAreaRoot={TestSafeArea} />,
     ).unmount;

@@ -21,8 +21,9 @@ export interface SessionScope {
 export function createSessionScope(
   services: PlatformServices,
   onUnauthorized: () => void,
+  initialToken: string | null,
 ): SessionScope {
-  let token: string | null = null;
+  let token = initialToken;
   let isClosed = false;
 
   // The keychain is read on first use, so a failed read costs one request

@@ -31,13 +31,13 @@ export type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore(services: PlatformServices): SessionStore {
   return createStore<SessionState>((set, get) => {
-    function openScope(): SessionScope {
-      return createSessionScope(services, () => get().signOut());
+    function openScope(token: string | null): SessionScope {
+      return createSessionScope(services, () => get().signOut(), token);
     }
 
     async function loadSession(): Promise<Session | null> {
       await migrateStorage(services.keyValueStorage);
-      const scope = openScope();
+      const scope = openScope(null);
       const account = await loadAccount(scope.storage);
       if (!account) {
         return null;
@@ -68,7 +68,7 @@ export function createSessionStore(services: PlatformServices): SessionStore {
         // A sign-out whose wipe failed must not leave data for this user.
         await createUserStorage(services.keyValueStorage).destroy();
         await services.secureStorage.setToken(token);
-        const scope = openScope();
+        const scope = openScope(token);
         await saveAccount(scope.storage, account);
         set({session: {...account, scope}});
       },
