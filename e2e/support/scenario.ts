@@ -17,7 +17,10 @@ export interface Scenario {
   eventIds: Record<string, string>;
   ticketTypeIds: Record<string, string>;
   planIds: Record<string, string>;
-  tickets: Record<string, Ticket>;
+  tickets: Record<
+    string,
+    Pick<Ticket, 'id' | 'number' | 'eventId' | 'qrPayload'>
+  >;
 }
 
 export async function createScenario(
