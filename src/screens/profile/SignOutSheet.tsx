@@ -1,0 +1,56 @@
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Sheet} from '../../components/Sheet';
+import {useSession, useSessionStore} from '../../hooks/session/useSession';
+import {useTicketWallet} from '../../hooks/tickets/useTicketWallet';
+import type {MainScreenProps} from '../../navigation/types';
+import {ConsequenceList} from './components/ConsequenceList';
+
+export function SignOutSheet({navigation}: MainScreenProps<'SignOut'>) {
+  const {t} = useTranslation();
+  const {user} = useSession();
+  const signOut = useSessionStore(state => state.signOut);
+  const {isOffline} = useTicketWallet();
+  return (
+    <Sheet
+      title={t('profile.signOut.title')}
+      subtitle={user.email}
+      onClose={navigation.goBack}
+      footer={
+        <>
+          <Button label={t('profile.signOut.label')} onPress={signOut} />
+          <Button
+            variant="surface"
+            label={t('profile.signOut.cancel')}
+            onPress={navigation.goBack}
+          />
+        </>
+      }>
+      {isOffline && (
+        <Banner
+          tone="warning"
+          icon="cloudOff"
+          title={t('profile.signOut.offlineTitle')}
+          message={t('profile.signOut.offlineMessage')}
+          className="mb-3.5"
+        />
+      )}
+      <ConsequenceList
+        tone="single"
+        consequences={[
+          {
+            icon: 'ticket',
+            title: t('profile.signOut.tickets'),
+            detail: t('profile.signOut.ticketsDetail'),
+          },
+          {
+            icon: 'notification',
+            title: t('profile.signOut.reminders'),
+            detail: t('profile.signOut.remindersDetail'),
+          },
+        ]}
+      />
+    </Sheet>
+  );
+}
