@@ -1,29 +1,62 @@
-import type {
-  CardProcessor,
-  ChargeOutcome,
-  ChargeRequest,
+import {setTimeout} from 'node:timers/promises';
+import {
+  PROCESSOR_TIMEOUT_MS,
+  type CardProcessor,
+  type ChargeIdentity,
+  type ChargeOutcome,
+  type ChargeRequest,
+  type FinalChargeOutcome,
 } from '../src/payments/cardProcessor.js';
 
-const DECLINE_MESSAGE_BY_CARD_NUMBER: Record<string, string> = {
-  '4000000000000002': 'Your card was declined.',
-  '4000000000009995': 'Your card has insufficient funds.',
+export const TEST_CARD_NUMBERS = {
+  succeeds: '4242424242424242',
+  declined: '4000000000000002',
+  insufficientFunds: '4000000000009995',
+  slow: '4000000000000259',
 };
 
-export class FakeCardProcessor implements CardProcessor {
-  private readonly outcomeByPaymentId = new Map<string, ChargeOutcome>();
+const DECLINE_MESSAGE_BY_CARD_NUMBER: Record<string, string> = {
+  [TEST_CARD_NUMBERS.declined]: 'Your card was declined.',
+  [TEST_CARD_NUMBERS.insufficientFunds]: 'Your card has insufficient funds.',
+};
 
-  async chargeCard({paymentId, card}: ChargeRequest): Promise<ChargeOutcome> {
-    const declineMessage = DECLINE_MESSAGE_BY_CARD_NUMBER[card.number];
-    const outcome: ChargeOutcome =
-      this.outcomeByPaymentId.get(paymentId) ??
-      (declineMessage
-        ? {status: 'declined', declineMessage}
-        : {status: 'succeeded', providerRef: paymentId});
+/** Charges every card except the test cards that are declined. */
+export class FakeCardProcessor implements CardProcessor {
+  /** How long the slow card keeps its request waiting. Tests shorten it. */
+  timeoutMs = PROCESSOR_TIMEOUT_MS;
+  /** Every charge that took money, oldest first. */
+  successfulCharges: ChargeIdentity[] = [];
+  private readonly outcomeByPaymentId = new Map<string, FinalChargeOutcome>();
+
+  async chargeCard(request: ChargeRequest): Promise<ChargeOutcome> {
+    const outcome =
+      this.outcomeByPaymentId.get(request.paymentId) ??
+      this.recordCharge(request);
+    if (request.card.number === TEST_CARD_NUMBERS.slow) {
+      await setTimeout(this.timeoutMs);
+      return {status: 'pending'};
+    }
+    return outcome;
+  }
+
+  async resolveCharge({paymentId}: ChargeIdentity): Promise<ChargeOutcome> {
+    const outcome = this.outcomeByPaymentId.get(paymentId) ?? {
+      status: 'failed',
+      declineMessage: null,
+    };
     this.outcomeByPaymentId.set(paymentId, outcome);
     return outcome;
   }
 
-  async findCharge(paymentId: string): Promise<ChargeOutcome | null> {
-    return this.outcomeByPaymentId.get(paymentId) ?? null;
+  private recordCharge({paymentId, amountCents, card}: ChargeRequest) {
+    const declineMessage = DECLINE_MESSAGE_BY_CARD_NUMBER[card.number];
+    const outcome: FinalChargeOutcome = declineMessage
+      ? {status: 'failed', declineMessage}
+      : {status: 'succeeded', providerRef: paymentId};
+    this.outcomeByPaymentId.set(paymentId, outcome);
+    if (outcome.status === 'succeeded') {
+      this.successfulCharges.push({paymentId, amountCents});
+    }
+    return outcome;
   }
 }

@@ -3,7 +3,7 @@ import {assertDatabaseMigrated} from './database/migrations.js';
 import {createDependencies} from './dependencies.js';
 import {createLogger} from './logger.js';
 import {createSmtpMailer} from './mail/mailer.js';
-import {createCardProcessor} from './payments/cardProcessor.js';
+import {createCardProcessor} from './payments/hyperswitchProcessor.js';
 import {startServer, stopOnSignal} from './server.js';
 import {parseSettings, readEnvironment, settingsSchema} from './settings.js';
 import {runEntryPoint} from './startupError.js';
@@ -19,7 +19,7 @@ await runEntryPoint(async () => {
     logger,
     clock: systemClock,
     mailer: createSmtpMailer(settings),
-    cardProcessor: createCardProcessor(settings),
+    cardProcessor: createCardProcessor(settings, logger),
     walletCredentials: loadWalletCredentials(settings),
   });
   await dependencies.signingKeys.assertSecretMatches(dependencies.pool);

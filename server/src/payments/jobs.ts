@@ -1,3 +1,0 @@
-import type {JobDefinition} from '../jobs/job.js';
-
-export const paymentJobs: JobDefinition[] = [];
