@@ -1,4 +1,5 @@
 import {useNotificationEffects} from '../hooks/notifications/useNotificationEffects';
+import {usePaymentRecovery} from '../hooks/payments/usePaymentRecovery';
 import {useScanUpload} from '../hooks/scanner/useScanUpload';
 import {useAccountSync} from '../hooks/session/useAccountSync';
 import {BoxOfficeNavigator} from './BoxOfficeNavigator';
@@ -14,6 +15,7 @@ import {ticketScreens} from './ticketScreens';
 function SessionEffects() {
   useAccountSync();
   useNotificationEffects();
+  usePaymentRecovery();
   useScanUpload();
   return null;
 }

@@ -88,7 +88,7 @@ export function usePaymentAttempt<Details, Result>(
    */
   async function submit(details: Details, body: object): Promise<void> {
     const current = queryClient.getQueryData(queryKey);
-    if (current && current.status !== 'failed') {
+    if (isPending || (current && current.status !== 'failed')) {
       return;
     }
     const saved = {id: nanoid(), details};

@@ -7,7 +7,7 @@ import {
   type SyncState,
 } from '../sync/useSyncedResource';
 
-const ticketWalletResource: SyncedResource<TicketWallet> = {
+export const ticketWalletResource: SyncedResource<TicketWallet> = {
   name: 'tickets',
   fetchData: fetchTicketWallet,
 };
