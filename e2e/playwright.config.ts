@@ -1,5 +1,5 @@
 import {defineConfig} from '@playwright/test';
-import {findChromium, PHONE_CONTEXT_OPTIONS} from './support/browser';
+import {getLaunchOptions, PHONE_CONTEXT_OPTIONS} from './support/browser';
 import type {TestOptions} from './support/fixtures';
 import {getScreenshotSettings} from './support/screenshotSettings';
 
@@ -14,7 +14,7 @@ export default defineConfig<TestOptions>({
   expect: {timeout: 15_000},
   use: {
     ...PHONE_CONTEXT_OPTIONS,
-    launchOptions: {executablePath: findChromium()},
+    launchOptions: getLaunchOptions(),
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },

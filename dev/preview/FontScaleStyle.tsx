@@ -7,9 +7,11 @@ export function FontScaleStyle({fontScale}: {fontScale: number}) {
   }
   const rules = Object.entries(typography).map(([variant, style]) => {
     const scale = Math.min(fontScale, style.maxScale);
+    const lineHeight =
+      'lineHeight' in style ? `${style.lineHeight * scale}px` : 'normal';
     return `.phone-screen .text-${variant} {
       font-size: ${style.fontSize * scale}px;
-      line-height: ${style.lineHeight * scale}px;
+      line-height: ${lineHeight};
     }`;
   });
   return <style>{rules.join('\n')}</style>;

@@ -1,7 +1,7 @@
 import {chromium} from '@playwright/test';
 import {readdirSync, readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
-import {findChromium} from '../support/browser';
+import {getLaunchOptions} from '../support/browser';
 
 const SHEET_STYLE = `
   main {display: inline-flex; gap: 24px; padding: 24px; background: #d9dae0}
@@ -17,9 +17,12 @@ export async function writeContactSheets(
   const imagePaths = readdirSync(directory)
     .filter(name => name.endsWith('.png'))
     .map(name => path.join(directory, name))
-    .filter(imagePath => statSync(imagePath).mtimeMs >= startTime);
+    .filter(imagePath => statSync(imagePath).mtimeMs >= startTime)
+    .sort((first, second) =>
+      getStateName(first).localeCompare(getStateName(second)),
+    );
 
-  const browser = await chromium.launch({executablePath: findChromium()});
+  const browser = await chromium.launch(getLaunchOptions());
   const page = await browser.newPage({viewport: {width: 2200, height: 1100}});
   for (let start = 0; start < imagePaths.length; start += imagesPerSheet) {
     const figures = imagePaths.slice(start, start + imagesPerSheet);
@@ -38,6 +41,11 @@ export async function writeContactSheets(
 
 function getImageName(imagePath: string): string {
   return path.basename(imagePath, '.png');
+}
+
+/** An image's name is its state's name, a hyphen and its variant's name. */
+function getStateName(imagePath: string): string {
+  return getImageName(imagePath).replace(/-[^-]+$/, '');
 }
 
 function renderFigure(imagePath: string): string {

@@ -14,7 +14,12 @@ export const PHONE_CONTEXT_OPTIONS = {
   timezoneId: 'America/Chicago',
 };
 
-export function findChromium(): string {
+export function getLaunchOptions() {
+  // Software compositing costs less than an emulated GPU.
+  return {executablePath: findChromium(), args: ['--disable-gpu']};
+}
+
+function findChromium(): string {
   const directories = process.env.PATH?.split(path.delimiter) ?? [];
   const executablePath =
     process.env.CHROMIUM_PATH ??

@@ -26,7 +26,7 @@ const DARK: Variant = {...LIGHT, name: 'dark', colorScheme: 'dark'};
 const SIZE_VARIANTS: Variant[] = [
   {...LIGHT, name: '320', model: PHONE_MODELS.small},
   {...DARK, name: '430', model: PHONE_MODELS.large},
-  {...LIGHT, name: 'text-200', fontScale: 2},
+  {...LIGHT, name: 'text200', fontScale: 2},
 ];
 
 export interface CaptureOptions {
