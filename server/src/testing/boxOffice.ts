@@ -1,0 +1,77 @@
+import {createId} from '../ids.js';
+import type {OrderRequest} from '../orders/schemas.js';
+import {getTicketTypes} from '../ticketTypes/queries.js';
+import {getRequiredValue} from '../collections.js';
+import {
+  createEventFixture,
+  createSchoolFixture,
+  createTicketTypeFixture,
+  createUniqueEmail,
+  createUserFixture,
+  type FixtureContext,
+} from './fixtures.js';
+
+/** A signed-in seller, and a home game with one $10.00 type named Adult. */
+export async function createBoxOfficeFixture(
+  context: FixtureContext,
+  {capacity = 100, priceCents = 1000} = {},
+) {
+  const school = await createSchoolFixture(context);
+  const event = await createEventFixture(context, school);
+  const type = await createTicketTypeFixture(context, event, {
+    capacity,
+    priceCents,
+  });
+  const seller = await createUserFixture(context, school, {
+    roles: ['boxoffice'],
+  });
+
+  /** One ticket for a new buyer, who tenders $1,000.00. */
+  function createCashOrder(overrides: Partial<OrderRequest> = {}) {
+    return {
+      id: createId(),
+      eventId: event.id,
+      buyerEmail: createUniqueEmail(),
+      items: [{ticketTypeId: type.id, quantity: 1}],
+      method: 'cash',
+      tenderedCents: 100_000,
+      ...overrides,
+    };
+  }
+
+  function createCardOrder(
+    number: string,
+    overrides: Partial<OrderRequest> = {},
+  ) {
+    return createCashOrder({
+      method: 'card',
+      tenderedCents: undefined,
+      card: {number, expiryMonth: 8, expiryYear: 2039, securityCode: '123'},
+      ...overrides,
+    });
+  }
+
+  async function getSoldCount(ticketTypeId = type.id): Promise<number> {
+    const typeById = await getTicketTypes(context.pool, [ticketTypeId]);
+    return getRequiredValue(typeById, ticketTypeId).sold;
+  }
+
+  async function countRows(table: 'orders' | 'tickets'): Promise<number> {
+    const {rowCount} = await context.pool.query(
+      `SELECT 1 FROM ${table} WHERE school_id = $1`,
+      [school.id],
+    );
+    return rowCount ?? 0;
+  }
+
+  return {
+    school,
+    event,
+    type,
+    seller,
+    createCashOrder,
+    createCardOrder,
+    getSoldCount,
+    countRows,
+  };
+}
