@@ -1,0 +1,62 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
+import {MAX_TICKET_COUNT, type Cart} from '../../../domain/cart';
+import {formatCents} from '../../../domain/money';
+import {useAnnouncement} from '../../../hooks/app/useAnnouncement';
+import {useBottomPadding} from '../../../hooks/app/useBottomPadding';
+import {useIsConnected} from '../../../hooks/app/useRuntime';
+import {i18n} from '../../../i18n';
+import {joinDetails} from '../../../i18n/labels';
+import {floatingShadow} from '../../../theme/layout';
+
+function describeContents({lines, ticketCount}: Cart): string {
+  if (ticketCount === 0) {
+    return i18n.t('boxOffice.cart.emptyHint');
+  }
+  if (ticketCount >= MAX_TICKET_COUNT) {
+    return i18n.t('boxOffice.cart.fullHint');
+  }
+  return joinDetails(
+    ...lines.map(({quantity, name}) =>
+      i18n.t('boxOffice.cart.line', {quantity, name}),
+    ),
+  );
+}
+
+interface CartFooterProps {
+  cart: Cart;
+  onCheckOut: () => void;
+}
+
+export function CartFooter({cart, onCheckOut}: CartFooterProps) {
+  const {t} = useTranslation();
+  const isConnected = useIsConnected();
+  const paddingBottom = useBottomPadding();
+  const isEmpty = cart.ticketCount === 0;
+  const ticketCount = t('common.ticketCount', {count: cart.ticketCount});
+  const total = formatCents(cart.totalCents);
+  useAnnouncement(isEmpty ? undefined : joinDetails(ticketCount, total));
+
+  return (
+    <View
+      className="gap-3 rounded-t-hero bg-surface px-gutter pt-5"
+      style={[floatingShadow, {paddingBottom}]}>
+      <View accessible className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <AppText weight="semibold">{ticketCount}</AppText>
+          <AppText variant="caption" color="muted" numberOfLines={1}>
+            {describeContents(cart)}
+          </AppText>
+        </View>
+        <AppText variant="title">{total}</AppText>
+      </View>
+      <Button
+        label={t('boxOffice.checkOut')}
+        isDisabled={isEmpty || !isConnected}
+        onPress={onCheckOut}
+      />
+    </View>
+  );
+}
