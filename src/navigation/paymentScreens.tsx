@@ -24,7 +24,7 @@ export const paymentScreens = (
     <MainStack.Screen
       name="PaymentReceipt"
       component={PaymentReceiptScreen}
-      options={{animation: 'fade'}}
+      options={{presentation: 'card', animation: 'fade'}}
     />
     <MainStack.Screen name="PastReceipt" component={PastReceiptScreen} />
   </MainStack.Group>

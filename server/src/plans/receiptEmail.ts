@@ -2,14 +2,16 @@ import moment from 'moment-timezone';
 import {defineJob} from '../jobs/job.js';
 import {html, renderEmailHtml} from '../mail/html.js';
 import type {MailMessage} from '../mail/mailer.js';
+import {
+  formatReceiptText,
+  renderReceiptTable,
+  type ReceiptRow,
+} from '../mail/receiptTable.js';
 import {formatCents} from '../payments/money.js';
 import {findInstallmentOwner, getInstallmentResult} from './queries.js';
 import type {InstallmentResult} from './schemas.js';
 
-function listReceiptRows({
-  installment,
-  plan,
-}: InstallmentResult): [label: string, value: string][] {
+function listReceiptRows({installment, plan}: InstallmentResult): ReceiptRow[] {
   const paidAt = moment.tz(installment.paidAt, plan.school.timezone);
   return [
     ['School', plan.school.name],
@@ -30,20 +32,10 @@ function createReceiptEmail(
   const heading =
     plan.status === 'paid_off' ? 'Plan paid off' : 'Payment received';
   const rows = listReceiptRows(result);
-  const rowLines = rows.map(([label, value]) => `${label}: ${value}\n`);
-  const tableRows = rows.map(
-    ([label, value]) =>
-      html`<tr>
-        <td style="padding:6px 12px 6px 0;color:#5A5E69">${label}</td>
-        <td style="padding:6px 0;text-align:right;font-weight:bold">
-          ${value}
-        </td>
-      </tr>`,
-  );
   return {
     to,
     subject: `Receipt for your ${amount} payment to ${plan.school.name}`,
-    text: `${heading}\n\nAmount paid: ${amount}\n${rowLines.join('')}`,
+    text: `${heading}\n\nAmount paid: ${amount}\n${formatReceiptText(rows)}`,
     html: renderEmailHtml(
       heading,
       html`<p style="margin:0;color:#5A5E69">Amount paid</p>
@@ -51,10 +43,7 @@ function createReceiptEmail(
           style="margin:0 0 16px;font-size:40px;line-height:48px;font-weight:bold">
           ${amount}
         </p>
-        <table
-          style="width:100%;padding-top:10px;border-top:2px dashed #E2E2E8">
-          ${tableRows}
-        </table>`,
+        ${renderReceiptTable(rows)}`,
     ),
   };
 }
