@@ -91,7 +91,10 @@ export class TestPhone {
   quit(): void {
     this.unmountApp?.();
     this.unmountApp = undefined;
+    // Clearing the timers also rewinds the fake clock.
+    const now = Date.now();
     jest.clearAllTimers();
+    jest.setSystemTime(now);
     jest.mocked(AppState.addEventListener).mockClear();
   }
 

@@ -3,10 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {AppText} from '../components/AppText';
+import {BottomFade} from '../components/BottomFade';
 import {Icon} from '../components/Icon';
 import type {IconName} from '../components/icons';
 import {Touchable} from '../components/Touchable';
-import {useBottomPadding} from '../hooks/app/useBottomPadding';
+import {
+  useBottomPadding,
+  useTabBarPadding,
+} from '../hooks/app/useBottomPadding';
 import {
   floatingShadow,
   MOTION_DURATION_MS,
@@ -35,7 +39,7 @@ function TabItem({name, isSelected, onPress}: TabItemProps) {
   const {t} = useTranslation();
   const label = t(`common.tabs.${name}`);
   const widthStyle = useAnimatedStyle(
-    () => ({width: withTiming(isSelected ? 122 : 44, timing)}),
+    () => ({width: withTiming(isSelected ? 110 : 44, timing)}),
     [isSelected],
   );
   const pillStyle = useAnimatedStyle(
@@ -76,28 +80,32 @@ function TabItem({name, isSelected, onPress}: TabItemProps) {
 
 export function FloatingTabBar({state, navigation}: BottomTabBarProps) {
   const bottom = useBottomPadding();
+  const fadeHeight = useTabBarPadding();
   return (
-    <View
-      role="tablist"
-      className="absolute inset-x-gutter flex-row rounded-full border border-border bg-surface p-2"
-      style={[floatingShadow, {bottom, height: TAB_BAR_HEIGHT}]}>
-      {state.routes.map((route, index) => (
-        <TabItem
-          key={route.key}
-          name={route.name as TabName}
-          isSelected={index === state.index}
-          onPress={() => {
-            // useScrollToTop listens for this event.
-            navigation.emit({
-              type: 'tabPress',
-              target: route.key,
-              canPreventDefault: true,
-            });
-            navigation.navigate(route.name);
-          }}
-        />
-      ))}
-    </View>
+    <>
+      <BottomFade height={fadeHeight} />
+      <View
+        role="tablist"
+        className="absolute inset-x-gutter flex-row rounded-full border border-border bg-surface p-2"
+        style={[floatingShadow, {bottom, height: TAB_BAR_HEIGHT}]}>
+        {state.routes.map((route, index) => (
+          <TabItem
+            key={route.key}
+            name={route.name as TabName}
+            isSelected={index === state.index}
+            onPress={() => {
+              // useScrollToTop listens for this event.
+              navigation.emit({
+                type: 'tabPress',
+                target: route.key,
+                canPreventDefault: true,
+              });
+              navigation.navigate(route.name);
+            }}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 

@@ -49,7 +49,10 @@ function TicketDetail({selection}: {selection: PassSelection}) {
   const {school, event} = activePass.group;
 
   return (
-    <ThemeScope scheme="dark" className="flex-1" style={{paddingTop}}>
+    <ThemeScope
+      scheme="dark"
+      className="flex-1"
+      style={{paddingTop, paddingBottom}}>
       <FocusedStatusBar />
       <SchoolGradient school={school} direction="vertical" />
       <TopBar
@@ -84,9 +87,7 @@ function TicketDetail({selection}: {selection: PassSelection}) {
             onSelectIndex={selectIndex}
           />
         )}
-        <View
-          className="grow justify-end px-gutter pt-3"
-          style={{paddingBottom}}>
+        <View className="grow justify-end px-gutter pt-3">
           <PassActions pass={activePass} mode={selection.mode} />
         </View>
       </ScrollView>

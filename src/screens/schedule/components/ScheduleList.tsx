@@ -88,7 +88,8 @@ export function ScheduleList({
           {banner}
           {startIndex > 0 && (
             <Button
-              variant="secondary"
+              variant="text"
+              className="-mb-3"
               size="small"
               icon="clock"
               label={t('schedule.showEarlier')}

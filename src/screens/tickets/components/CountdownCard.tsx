@@ -49,7 +49,8 @@ function TimeRemaining({event, now}: {event: SchoolEvent; now: number}) {
     <AppText
       role="timer"
       aria-label={t('tickets.countdown.spoken', {...countdown})}
-      variant="figure"
+      // A longer value needs the smaller size to share its line with the button.
+      variant={countdown.days < 10 ? 'figure' : 'title'}
       color="white">
       {t('tickets.countdown.value', {...countdown})}
     </AppText>
@@ -104,13 +105,16 @@ export function CountdownCard({
           {formatStartAndVenue(event, school.timezone)}
         </AppText>
       </View>
-      <View className="mt-4 min-h-11 flex-row flex-wrap items-center justify-between gap-2">
-        <TimeRemaining event={event} now={now} />
+      <View className="mt-4 min-h-11 flex-row flex-wrap items-center gap-2">
+        <View className="grow-[100]">
+          <TimeRemaining event={event} now={now} />
+        </View>
         {ticketCount > 0 && (
           <Button
             variant="accent"
             size="small"
             icon="qrCode"
+            className="grow"
             label={t('common.ticketCount', {count: ticketCount})}
             onPress={() =>
               navigation.navigate('TicketDetail', {
