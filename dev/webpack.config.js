@@ -53,8 +53,11 @@ module.exports = function createPreviewConfig({
         config: [__filename, resolveFromRoot('babel.config.js')],
       },
     },
-    // A separate vendor chunk is not regenerated when only the app's code changes.
-    optimization: {splitChunks: {chunks: 'all'}},
+    optimization: {
+      minimize: false,
+      // A separate vendor chunk is not regenerated when only the app's code changes.
+      splitChunks: {chunks: 'all'},
+    },
     resolve: {
       alias: {'react-native$': 'react-native-web'},
       // Libraries ship their browser builds as .web.* files.
