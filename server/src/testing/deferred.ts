@@ -1,0 +1,8 @@
+/** A promise that the test resolves, to order concurrent steps without a timer. */
+export function createDeferred(): {promise: Promise<void>; resolve(): void} {
+  let resolve = () => {};
+  const promise = new Promise<void>(resolvePromise => {
+    resolve = resolvePromise;
+  });
+  return {promise, resolve};
+}
