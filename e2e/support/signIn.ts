@@ -24,14 +24,11 @@ export async function signInThroughScreens(
   devApi: DevApi,
   {schoolName, email}: {schoolName: string; email: string},
 ): Promise<void> {
-  await page
-    .getByLabel(/search/i)
-    .first()
-    .fill(schoolName);
+  await page.getByLabel('Search schools').fill(schoolName);
   await page.getByRole('button', {name: schoolName}).first().click();
-  await page.getByRole('textbox', {name: /email/i}).fill(email);
-  await page.getByRole('button', {name: /code/i}).click();
+  await page.getByRole('textbox', {name: 'Email'}).fill(email);
+  await page.getByRole('button', {name: 'Send code'}).click();
   const code = await readSignInCode(devApi, email);
-  await page.getByRole('textbox', {name: /code/i}).fill(code);
+  await page.getByRole('textbox', {name: '6-digit code'}).fill(code);
   await expect(page.getByRole('tab', {name: 'Tickets'})).toBeVisible();
 }
