@@ -3,6 +3,7 @@ import {
   extractDigits,
   formatCardExpiry,
   formatCardNumber,
+  isCardNumberComplete,
   parseCardExpiry,
 } from './card';
 
@@ -23,6 +24,17 @@ describe('formatCardNumber', () => {
       }),
       {seed: 2027},
     );
+  });
+});
+
+describe('isCardNumberComplete', () => {
+  it.each([
+    ['4242 4242 4242 4242', true],
+    ['3782 822463 10005', true],
+    ['4242 4242 4242 4241', false],
+    ['6200 0000 0000 00', false],
+  ])('for "%s" is %s', (text, expected) => {
+    expect(isCardNumberComplete(text)).toBe(expected);
   });
 });
 

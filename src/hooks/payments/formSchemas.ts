@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {
   extractDigits,
   getSecurityCodeLength,
-  isCardNumberComplete,
+  isCardNumberValid,
   parseCardExpiry,
 } from '../../domain/card';
 import {parseAmount} from '../../domain/money';
@@ -28,7 +28,7 @@ export const cardSchema = z
       context.addIssue({code: 'custom', path: [field], message});
     }
 
-    if (!isCardNumberComplete(number)) {
+    if (!isCardNumberValid(number)) {
       const key = number === '' ? 'missingNumber' : 'invalidNumber';
       addIssue('number', i18n.t(`payments.card.${key}`));
     }

@@ -10,6 +10,7 @@ import {Screen} from '../../components/Screen';
 import {useTabBarPadding} from '../../hooks/app/useBottomPadding';
 import {usePlans} from '../../hooks/payments/usePlans';
 import {useSession} from '../../hooks/session/useSession';
+import {getListContentStyle} from '../../theme/layout';
 import {PaymentNotices} from './components/PaymentNotices';
 import {PlanCard} from './components/PlanCard';
 import {PlanSkeleton} from './components/PlanSkeleton';
@@ -59,8 +60,7 @@ export function PaymentsScreen() {
         }
         ListEmptyComponent={PlansPlaceholder}
         refreshControl={<PullToRefresh onRefresh={sync} />}
-        contentContainerClassName="grow px-gutter"
-        contentContainerStyle={{paddingBottom}}
+        contentContainerStyle={getListContentStyle(paddingBottom)}
       />
     </Screen>
   );

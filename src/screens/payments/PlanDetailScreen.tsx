@@ -10,6 +10,7 @@ import {useBottomPadding} from '../../hooks/app/useBottomPadding';
 import {usePlan} from '../../hooks/payments/usePlan';
 import {usePlans} from '../../hooks/payments/usePlans';
 import type {MainScreenProps} from '../../navigation/types';
+import {getListContentStyle} from '../../theme/layout';
 import {HistoryRow} from './components/HistoryRow';
 import {PaymentNotices} from './components/PaymentNotices';
 import {PlanCard} from './components/PlanCard';
@@ -50,8 +51,7 @@ export function PlanDetailScreen({route}: MainScreenProps<'PlanDetail'>) {
         }
         ListFooterComponent={<ScheduleCard plan={plan} />}
         refreshControl={<PullToRefresh onRefresh={sync} />}
-        contentContainerClassName="px-gutter"
-        contentContainerStyle={{paddingBottom}}
+        contentContainerStyle={getListContentStyle(paddingBottom)}
       />
     </Screen>
   );

@@ -80,9 +80,7 @@ export function PlanCard({plan, hasHistoryLink = false}: PlanCardProps) {
         <AppText variant="caption" color="muted">
           {t('payments.plan.balance')}
         </AppText>
-        <AppText variant="display">
-          {formatCents(getBalanceCents(plan))}
-        </AppText>
+        <AppText variant="figure">{formatCents(getBalanceCents(plan))}</AppText>
       </View>
       <PlanProgress plan={plan} />
       <NextDueRow plan={plan} now={now} />
