@@ -2,7 +2,7 @@ import {findSignInCode, type InboxMessage} from '../devApi';
 import {CopyButton, Note, Row, Section} from './controls';
 import {useInbox} from './queries';
 
-const VISIBLE_MESSAGE_COUNT = 4;
+const MAX_MESSAGE_COUNT = 30;
 
 export function InboxSection() {
   const {data: messages = [], isError} = useInbox();
@@ -13,9 +13,11 @@ export function InboxSection() {
       {!isError && messages.length === 0 && (
         <Note>Sign-in codes and receipts arrive here.</Note>
       )}
-      {messages.slice(0, VISIBLE_MESSAGE_COUNT).map((message, index) => (
-        <MessageRow key={index} message={message} />
-      ))}
+      <div className="panel-list">
+        {messages.slice(0, MAX_MESSAGE_COUNT).map((message, index) => (
+          <MessageRow key={index} message={message} />
+        ))}
+      </div>
     </Section>
   );
 }
