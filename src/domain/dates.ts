@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import {moment} from './moment';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;

@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import {moment} from './moment';
 import {formatInstant} from './dates';
 import type {ApiSchemas} from './models';
 
