@@ -1,6 +1,6 @@
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {
   detectCardType,
   formatCardExpiry,
@@ -11,9 +11,13 @@ import {
   parseCardExpiry,
   type CardText,
 } from '../domain/card';
+import {useLayoutSize} from '../hooks/app/useLayoutSize';
+import {joinDetails} from '../i18n/labels';
 import {Chip} from './Chip';
 import {TextField} from './TextField';
 
+/** In a narrower field, an icon and a brand chip would hide digits. */
+const MIN_DECORATED_WIDTH = 330;
 const BRAND_LABELS: Record<string, string> = {'american-express': 'Amex'};
 
 /**
@@ -25,6 +29,11 @@ export function CardFields({isDisabled = false}: {isDisabled?: boolean}) {
   const {control, setFocus} = useFormContext<{card: CardText}>();
   const numberText = useWatch({control, name: 'card.number'});
   const cardType = detectCardType(numberText);
+  const brand = cardType && (BRAND_LABELS[cardType.type] ?? cardType.niceType);
+  const {size, onLayout} = useLayoutSize();
+  const {fontScale} = useWindowDimensions();
+  const isNarrow =
+    size !== undefined && size.width / fontScale < MIN_DECORATED_WIDTH;
   const sharedProps = {
     control,
     inputMode: 'numeric',
@@ -33,13 +42,13 @@ export function CardFields({isDisabled = false}: {isDisabled?: boolean}) {
   } as const;
 
   return (
-    <View>
+    <View onLayout={onLayout}>
       <TextField
         {...sharedProps}
         name="card.number"
-        label={t('payments.card.number')}
+        label={joinDetails(t('payments.card.number'), isNarrow ? brand : null)}
         placeholder={t('payments.card.numberPlaceholder')}
-        icon="card"
+        icon={isNarrow ? undefined : 'card'}
         autoComplete="cc-number"
         formatText={formatCardNumber}
         onChangeText={text => {
@@ -47,11 +56,7 @@ export function CardFields({isDisabled = false}: {isDisabled?: boolean}) {
             setFocus('card.expiry');
           }
         }}
-        trailing={
-          cardType && (
-            <Chip label={BRAND_LABELS[cardType.type] ?? cardType.niceType} />
-          )
-        }
+        trailing={brand !== null && !isNarrow && <Chip label={brand} />}
       />
       <View className="flex-row gap-3">
         <TextField

@@ -29,7 +29,7 @@ export function ReceiptHeader({
         {title}
       </AppText>
       {message && (
-        <AppText color="muted" className="mt-1 text-center">
+        <AppText color="muted" className="mt-1 self-stretch text-center">
           {message}
         </AppText>
       )}

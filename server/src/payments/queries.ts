@@ -31,7 +31,7 @@ const createCode = customAlphabet('23456789ABCDEFGHJKMNPQRSTVWXYZ');
 
 /** The first two groups are the reference on the receipt. */
 function createPaymentId(): string {
-  return `${createCode(4)}-${createCode(4)}-${createCode(16)}`;
+  return `${createCode(4)}-${createCode(4)}-${createCode(20)}`;
 }
 
 /** The settlement job leaves the charge alone while its request can still answer. */
