@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {ApiError} from '../apiError.js';
+import {ApiError, createNotFoundError} from '../apiError.js';
 import type {Transaction} from '../database/transaction.js';
 import type {TicketingDependencies} from '../dependencies.js';
 import {instantSchema} from '../http/schemas.js';
@@ -14,6 +14,7 @@ import {
   type EventRecord,
 } from './queries.js';
 import {eventStatusSchema} from './schemas.js';
+import {getSeason} from './seasons.js';
 
 const scoreSchema = z.int().min(0).max(9999).nullable();
 
@@ -46,6 +47,21 @@ export const newEventSchema = z.object({
 export type EventChanges = z.input<typeof eventChangesSchema>;
 export type NewEvent = z.input<typeof newEventSchema>;
 
+async function assertSchoolSeasons(
+  transaction: Transaction,
+  schoolId: string,
+  events: EventRecord[],
+): Promise<void> {
+  for (const seasonId of new Set(
+    events.flatMap(event => event.seasonId ?? []),
+  )) {
+    const season = await getSeason(transaction, seasonId);
+    if (season.schoolId !== schoolId) {
+      throw createNotFoundError('Season', seasonId);
+    }
+  }
+}
+
 /**
  * Returns the events in the order given. A home event in a season issues a pass
  * to each of that season's tickets.
@@ -62,6 +78,7 @@ export async function createEvents(
     id: createId(),
     schoolId,
   }));
+  await assertSchoolSeasons(transaction, schoolId, events);
   await insertEvents(transaction, events);
   await issueMissingSeasonPasses(transaction, dependencies, events);
   return events;
@@ -96,6 +113,7 @@ export async function updateEvent(
       `Event ${eventId} already belongs to season ${previous.seasonId}`,
     );
   }
+  await assertSchoolSeasons(transaction, event.schoolId, [event]);
   await saveEvent(transaction, event);
   await issueMissingSeasonPasses(transaction, dependencies, [event]);
   return event;

@@ -23,6 +23,19 @@ export interface DirectoryEntry {
   timezone: string;
 }
 
+export interface SchoolRecord extends Omit<DirectoryEntry, 'aliases'> {
+  /** Used only if the school is new. */
+  id: string;
+  sortName: string;
+  searchTerms: string;
+}
+
+export interface UpsertedSchool {
+  id: string;
+  sourceId: string;
+  isNew: boolean;
+}
+
 export async function getSchool(
   database: Queryable,
   schoolId: string,
@@ -54,44 +67,63 @@ export async function getActiveSchool(
   return school;
 }
 
+export function createSchoolRecord(entry: DirectoryEntry): SchoolRecord {
+  return {
+    id: createId(),
+    sourceId: entry.sourceId,
+    name: entry.name,
+    city: entry.city,
+    state: entry.state,
+    lat: entry.lat,
+    lng: entry.lng,
+    timezone: entry.timezone,
+    sortName: createSortName(entry.name),
+    searchTerms: createSearchTerms(entry),
+  };
+}
+
 /**
  * Inserts schools, or updates them by `sourceId`, which must be unique within
- * `entries`. An update keeps what activation set, including the time zone.
+ * `records`. An update keeps what activation set, including the time zone.
  * Returns only the schools that were inserted or changed.
  */
+export async function upsertSchoolRecords(
+  database: Queryable,
+  records: SchoolRecord[],
+): Promise<UpsertedSchool[]> {
+  const {rows} = await database.query<{id: string; sourceId: string}>(
+    `INSERT INTO schools (id, source_id, name, city, state, lat, lng, timezone,
+                          sort_name, search_terms)
+     SELECT * FROM json_to_recordset($1) AS entries (
+       id text, "sourceId" text, name text, city text, state text, lat float8,
+       lng float8, timezone text, "sortName" text, "searchTerms" tsvector)
+     ON CONFLICT (source_id) DO UPDATE
+     SET name = excluded.name, city = excluded.city, state = excluded.state,
+         lat = excluded.lat, lng = excluded.lng,
+         timezone = CASE WHEN schools.active THEN schools.timezone
+                         ELSE excluded.timezone END,
+         sort_name = excluded.sort_name, search_terms = excluded.search_terms
+     WHERE (schools.name, schools.city, schools.state, schools.lat,
+            schools.lng, schools.search_terms)
+        <> (excluded.name, excluded.city, excluded.state, excluded.lat,
+            excluded.lng, excluded.search_terms)
+     RETURNING id, source_id AS "sourceId"`,
+    [JSON.stringify(records)],
+  );
+  const newIds = new Set(records.map(record => record.id));
+  return rows.map(({id, sourceId}) => ({id, sourceId, isNew: newIds.has(id)}));
+}
+
+/** Calls `upsertSchoolRecords` in batches, for any number of entries. */
 export async function upsertSchools(
   database: Queryable,
   entries: DirectoryEntry[],
-): Promise<{id: string; sourceId: string; isNew: boolean}[]> {
+): Promise<UpsertedSchool[]> {
   const results = [];
   for (const batch of splitIntoBatches(entries)) {
-    const records = batch.map(entry => ({
-      ...entry,
-      id: createId(),
-      sortName: createSortName(entry.name),
-      searchTerms: createSearchTerms(entry),
-    }));
-    const newIds = new Set(records.map(record => record.id));
-    const {rows} = await database.query<{id: string; sourceId: string}>(
-      `INSERT INTO schools (id, source_id, name, city, state, lat, lng, timezone,
-                            sort_name, search_terms)
-       SELECT * FROM json_to_recordset($1) AS entries (
-         id text, "sourceId" text, name text, city text, state text, lat float8,
-         lng float8, timezone text, "sortName" text, "searchTerms" tsvector)
-       ON CONFLICT (source_id) DO UPDATE
-       SET name = excluded.name, city = excluded.city, state = excluded.state,
-           lat = excluded.lat, lng = excluded.lng,
-           timezone = CASE WHEN schools.active THEN schools.timezone
-                           ELSE excluded.timezone END,
-           sort_name = excluded.sort_name, search_terms = excluded.search_terms
-       WHERE (schools.name, schools.city, schools.state, schools.lat,
-              schools.lng, schools.search_terms)
-          <> (excluded.name, excluded.city, excluded.state, excluded.lat,
-              excluded.lng, excluded.search_terms)
-       RETURNING id, source_id AS "sourceId"`,
-      [JSON.stringify(records)],
+    results.push(
+      ...(await upsertSchoolRecords(database, batch.map(createSchoolRecord))),
     );
-    results.push(...rows.map(row => ({...row, isNew: newIds.has(row.id)})));
   }
   return results;
 }

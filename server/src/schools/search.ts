@@ -61,6 +61,7 @@ function listTiers(query: string): Tier[] {
  * which is fast when most schools match. `index` finds every match and sorts
  * them, which is fast when few do. The planner cannot choose between the two,
  * because matches cluster: no school near Maine matches "texas".
+ * `OFFSET 0` keeps it from turning `index` into an unbounded scan.
  */
 async function queryTier(
   database: Queryable,
@@ -80,11 +81,11 @@ async function queryTier(
            ORDER BY sort_key FETCH FIRST ${SCAN_LIMIT} ROWS WITH TIES
          ) AS scanned WHERE ${condition}`
       : `SELECT id, sort_key FROM (${remainingSchools}) AS remaining
-         WHERE ${condition}`;
+         WHERE ${condition} OFFSET 0`;
   const {rows} = await database.query<SchoolRow>(
-    `WITH matches AS MATERIALIZED (${matches})
-     SELECT ${SCHOOL_COLUMNS}, page.sort_key AS "sortKey"
-     FROM (SELECT * FROM matches ORDER BY sort_key, id LIMIT $1) AS page
+    `SELECT ${SCHOOL_COLUMNS}, page.sort_key AS "sortKey"
+     FROM (SELECT * FROM (${matches}) AS matches
+           ORDER BY sort_key, id LIMIT $1) AS page
      JOIN schools USING (id)
      ORDER BY page.sort_key, id`,
     [

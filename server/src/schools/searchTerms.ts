@@ -15,6 +15,8 @@ const ABBREVIATION_BY_FULL_WORD = new Map(
   [...FULL_WORD_BY_ABBREVIATION].map(([short, full]) => [full, short]),
 );
 const OPTIONAL_WORDS = new Set(['the', 'of', 'and', 'at']);
+/** Ends "Ohio State University-Main Campus" and "Kent State University at Kent". */
+const FLAGSHIP_SUFFIX_PATTERN = / main campus$|(?<=^(\w+) .*) at \1$/;
 /** Fans leave these out: "Texas A&M" means "Texas A&M University". */
 const GENERIC_AFFIX_PATTERN =
   /^university of | (university|college|academy|high school|high)$/;
@@ -60,9 +62,14 @@ export function createSearchTerms(school: {
 }): string {
   const {name, aliases = [], city, state} = school;
   const names = [name, ...aliases].map(splitIntoWords);
-  const phrases = names
-    .map(createPhrase)
-    .flatMap(phrase => [phrase, phrase.replace(GENERIC_AFFIX_PATTERN, '')]);
+  const phrases = names.map(createPhrase).flatMap(phrase => {
+    const flagshipName = phrase.replace(FLAGSHIP_SUFFIX_PATTERN, '');
+    return [
+      phrase,
+      flagshipName,
+      flagshipName.replace(GENERIC_AFFIX_PATTERN, ''),
+    ];
+  });
   const words = [
     ...names.flat(),
     ...splitIntoWords(`${city} ${state} ${STATE_NAMES[state] ?? ''}`),

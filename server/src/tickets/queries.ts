@@ -11,10 +11,11 @@ export interface TicketOwnership {
 }
 
 /**
- * Selects the API's `Ticket`; `$1` is the current instant. A plan belongs to the
- * buyer, so `paymentDue` does not follow a ticket that was transferred.
+ * Selects the API's `Ticket`; `$1` is the current instant. `paymentDue` reads only
+ * the plans of the tickets' owner, so it does not follow a transferred ticket.
  */
-const SELECT_TICKETS = `
+function createTicketSelect(ownerIdSql: string): string {
+  return `
   SELECT tickets.id, tickets.number, tickets.event_id AS "eventId",
          tickets.type_id AS "typeId", tickets.order_id AS "orderId",
          ticket_types.kind, ticket_types.name AS "typeName", ticket_types.gate,
@@ -24,15 +25,15 @@ const SELECT_TICKETS = `
          tickets.used_gate AS "usedGate", tickets.void_reason AS "voidReason",
          tickets.season_ticket_id AS "seasonTicketId",
          format_instant(tickets.transferred_at) AS "transferredAt",
-         EXISTS (
-           SELECT 1 FROM payment_plans
+         tickets.order_id = ANY(ARRAY(
+           SELECT order_id FROM payment_plans
            JOIN schools ON schools.id = payment_plans.school_id
-           WHERE payment_plans.order_id = tickets.order_id
-             AND payment_plans.user_id = tickets.owner_user_id
+           WHERE payment_plans.user_id = ${ownerIdSql}
              AND get_plan_status(payment_plans, schools.timezone, $1) = 'past_due'
-         ) AS "paymentDue"
+         )) AS "paymentDue"
   FROM tickets
   JOIN ticket_types ON ticket_types.id = tickets.type_id`;
+}
 
 /**
  * Returns the body of `GET /me/tickets`. One statement gives one snapshot, so a
@@ -47,7 +48,8 @@ export async function getOwnedTicketsJson(
     name: 'get-owned-tickets',
     text: `
       WITH owned_tickets AS (
-        ${SELECT_TICKETS} WHERE tickets.owner_user_id = $2 ORDER BY tickets.id
+        ${createTicketSelect('$2')}
+        WHERE tickets.owner_user_id = $2 ORDER BY tickets.id
       ), owned_events AS (
         SELECT ${EVENT_COLUMNS} FROM events
         WHERE id = ANY(ARRAY(SELECT "eventId" FROM owned_tickets))
@@ -76,7 +78,8 @@ export async function getOwnedTicket(
   now: Date,
 ): Promise<Ticket> {
   const {rows} = await database.query<Ticket>(
-    `${SELECT_TICKETS} WHERE tickets.id = $2 AND tickets.owner_user_id = $3`,
+    `${createTicketSelect('$3')}
+     WHERE tickets.id = $2 AND tickets.owner_user_id = $3`,
     [now, ticketId, userId],
   );
   const [ticket] = rows;
@@ -94,7 +97,7 @@ export async function listOrderTickets(
 ): Promise<Ticket[]> {
   const {rows} = await database.query<Ticket>({
     name: 'list-order-tickets',
-    text: `${SELECT_TICKETS}
+    text: `${createTicketSelect('orders.user_id')}
            JOIN orders ON orders.id = tickets.order_id
            JOIN events ON events.id = tickets.event_id
            WHERE tickets.order_id = $2

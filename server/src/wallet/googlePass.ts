@@ -9,8 +9,20 @@ import {
 
 /** Google's limit for a JWT that is certain to be saved whole. */
 const MAXIMUM_JWT_LENGTH = 1800;
-/** Limits on each display text, tried in turn until the JWT fits. */
-const TEXT_LENGTH_LIMITS = [120, 60, 40, 24, 12];
+
+interface Layout {
+  hasTicketType: boolean;
+  maximumTextLength: number;
+}
+
+/** Tried in turn until the JWT fits. Shortening a seat is the last resort. */
+const LAYOUTS: Layout[] = [
+  {hasTicketType: true, maximumTextLength: 120},
+  {hasTicketType: false, maximumTextLength: 120},
+  {hasTicketType: false, maximumTextLength: 40},
+  {hasTicketType: false, maximumTextLength: 20},
+  {hasTicketType: false, maximumTextLength: 8},
+];
 
 function truncateText(text: string, maximumLength: number): string {
   const characters = [...text];
@@ -22,7 +34,7 @@ function truncateText(text: string, maximumLength: number): string {
 function createPayload(
   issuerId: string,
   content: PassContent,
-  maximumTextLength: number,
+  {hasTicketType, maximumTextLength}: Layout,
 ) {
   const {ticket, event, school} = content;
   const createText = (text: string) => ({
@@ -58,10 +70,10 @@ function createPayload(
           value: ticket.qrPayload,
           alternateText: ticket.number,
         },
-        ticketType: createText(ticket.typeName),
+        ...(hasTicketType && {ticketType: createText(ticket.typeName)}),
         seatInfo: {
           ...(seat && {seat: createText(seat)}),
-          gate: createText(ticket.gate ?? 'Any'),
+          ...(ticket.gate && {gate: createText(ticket.gate)}),
         },
       },
     ],
@@ -74,12 +86,11 @@ export async function createGooglePassJwt(
   content: PassContent,
   now: Date,
 ): Promise<string> {
-  let jwt = '';
-  for (const maximumTextLength of TEXT_LENGTH_LIMITS) {
-    jwt = await new SignJWT({
+  for (const layout of LAYOUTS) {
+    const jwt = await new SignJWT({
       typ: 'savetowallet',
       origins: [],
-      payload: createPayload(credentials.issuerId, content, maximumTextLength),
+      payload: createPayload(credentials.issuerId, content, layout),
     })
       .setProtectedHeader({alg: 'RS256', typ: 'JWT'})
       .setIssuer(credentials.serviceAccountEmail)
@@ -87,8 +98,10 @@ export async function createGooglePassJwt(
       .setIssuedAt(now)
       .sign(credentials.privateKey);
     if (jwt.length < MAXIMUM_JWT_LENGTH) {
-      break;
+      return jwt;
     }
   }
-  return jwt;
+  throw new Error(
+    `The pass of ticket ${content.ticket.id} exceeds ${MAXIMUM_JWT_LENGTH} characters in every layout`,
+  );
 }

@@ -1,0 +1,110 @@
+import {describe, expect, it, vi} from 'vitest';
+import {connectClient} from '../database/pool.js';
+import {createId} from '../ids.js';
+import {createTestContext} from '../testing/testContext.js';
+import {installJobQueues} from './queue.js';
+import {startJobWorkers} from './workers.js';
+
+const context = await createTestContext();
+const {jobs} = context;
+
+async function createJob(options = {}) {
+  const job = {name: createId(), handler: vi.fn(async () => {}), ...options};
+  const client = await connectClient(context.settings.DATABASE_URL);
+  await installJobQueues(client, [job]);
+  await client.end();
+  return job;
+}
+
+function runAllJobs(job) {
+  return jobs.runBatch(job, context, {includeDelayed: true});
+}
+
+describe('the job queue', () => {
+  it('runs a job once, with its data', async () => {
+    const job = await createJob();
+    await context.runInTransaction(transaction =>
+      jobs.enqueue(job, {id: 'a'}, {transaction}),
+    );
+
+    await runAllJobs(job);
+    await runAllJobs(job);
+
+    expect(job.handler.mock.calls.map(([data]) => data)).toEqual([{id: 'a'}]);
+  });
+
+  it('drops a job whose transaction rolls back', async () => {
+    const job = await createJob();
+
+    await expect(
+      context.runInTransaction(async transaction => {
+        await jobs.enqueue(job, {}, {transaction});
+        throw new Error('Expected failure');
+      }),
+    ).rejects.toThrow();
+
+    expect(await runAllJobs(job)).toBe(0);
+  });
+
+  it('retries only the failed job of a batch', async () => {
+    const job = await createJob();
+    job.handler.mockRejectedValueOnce(new Error('Expected failure'));
+    await jobs.enqueue(job, {id: 'a'});
+    await jobs.enqueue(job, {id: 'b'});
+    await runAllJobs(job);
+
+    await runAllJobs(job);
+
+    const [failedData, , ...retriedData] = job.handler.mock.calls.map(
+      ([data]) => data,
+    );
+    expect(retriedData).toEqual([failedData]);
+  });
+
+  it('holds back a delayed job', async () => {
+    const job = await createJob();
+
+    await jobs.enqueue(job, {}, {delaySeconds: 3600});
+
+    expect(await jobs.runBatch(job, context)).toBe(0);
+  });
+
+  it('refuses a job that has no queue', async () => {
+    await expect(jobs.enqueue({name: 'unregistered'}, {})).rejects.toThrow(
+      'does not exist',
+    );
+  });
+});
+
+describe('workers', () => {
+  it('run a recurring job at start', async () => {
+    const job = await createJob({intervalSeconds: 3600});
+
+    const stopWorkers = await startJobWorkers([job], context);
+
+    await vi.waitFor(() => expect(job.handler).toHaveBeenCalled(), {
+      timeout: 10_000,
+    });
+    await stopWorkers();
+  });
+
+  it('finish the running job before they stop', async () => {
+    let finishJob;
+    const job = await createJob({
+      handler: () => new Promise(resolve => (finishJob = resolve)),
+    });
+    await jobs.enqueue(job, {});
+    const stopWorkers = await startJobWorkers([job], context);
+    await vi.waitUntil(() => finishJob, {timeout: 10_000});
+
+    const stopped = stopWorkers();
+    finishJob();
+    await stopped;
+
+    const {rows} = await context.pool.query(
+      'SELECT state FROM pgboss.job WHERE name = $1',
+      [job.name],
+    );
+    expect(rows).toEqual([{state: 'completed'}]);
+  });
+});
