@@ -1,8 +1,13 @@
-import {Command} from 'commander';
+import {systemClock} from '../clock.js';
+import {readEnvironment} from '../settings.js';
 import {runEntryPoint} from '../startupError.js';
+import {runProgram} from './program.js';
 
 await runEntryPoint(async () => {
-  await new Command('admin')
-    .description('Operator commands for a Homestand database.')
-    .parseAsync();
+  process.exitCode = await runProgram(process.argv.slice(2), {
+    environment: readEnvironment(),
+    clock: systemClock,
+    writeOutput: text => process.stdout.write(text),
+    writeError: text => process.stderr.write(text),
+  });
 });
