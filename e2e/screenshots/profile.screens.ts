@@ -1,0 +1,86 @@
+import type {Page} from '@playwright/test';
+import {expect, test} from '../support';
+
+async function openProfile(page: Page) {
+  await page.getByRole('tab', {name: 'Profile'}).click();
+  await expect(page.getByText('Signed in as')).toBeVisible();
+}
+
+test('staff', async ({device, page, scenario, capture}) => {
+  await device.launch({email: scenario.emails.staff});
+  await openProfile(page);
+  await expect(page.getByRole('switch')).toBeChecked();
+  await capture('profile-staff');
+
+  await page.getByRole('button', {name: 'Staff mode'}).click();
+  await expect(page.getByRole('button', {name: 'Box office'})).toBeVisible();
+  await capture('staff-mode');
+});
+
+test('fan', async ({device, page, scenario, capture}) => {
+  await device.launch({email: scenario.emails.fan});
+  await openProfile(page);
+  await capture('profile');
+
+  await page.getByRole('button', {name: /^School,/}).click();
+  await expect(page.getByRole('button', {name: /Not yet$/}).first()).toBeVisible();
+  await capture('profile-change-school');
+
+  await page.getByRole('button', {name: 'Back'}).click();
+  await page.getByRole('button', {name: 'Sign out'}).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture('profile-sign-out');
+
+  await page.getByRole('button', {name: 'Stay signed in'}).click();
+  await page.getByRole('button', {name: 'Delete account'}).click();
+  await expect(page.getByText(/upcoming tickets/)).toBeVisible();
+  await capture('profile-delete');
+});
+
+test('offline', async ({device, page, scenario, capture}) => {
+  await device.launch({email: scenario.emails.fan});
+  await expect(page.getByText('Ready offline')).toBeVisible();
+  await device.setAirplaneMode(true);
+  await openProfile(page);
+  await capture('profile-offline');
+
+  await page.getByRole('button', {name: 'Sign out'}).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture('profile-sign-out-offline');
+
+  await page.getByRole('button', {name: 'Stay signed in'}).click();
+  await page.getByRole('button', {name: 'Delete account'}).click();
+  await expect(page.getByText('Connect to delete your account.')).toBeVisible();
+  await capture('profile-delete-offline');
+});
+
+test('notifications denied', async ({device, page, scenario, capture}) => {
+  await device.launch({
+    email: scenario.emails.gate,
+    notificationPermission: {promptAnswer: 'denied'},
+  });
+  await openProfile(page);
+  await expect(page.getByRole('button', {name: 'Open Settings'})).toBeVisible();
+  await capture('profile-notifications-denied');
+});
+
+test('foreground reminder', async ({device, page, scenario, capture}) => {
+  await device.launch({email: scenario.emails.fan});
+  await expect
+    .poll(() =>
+      device.runOnFakes(
+        ({push, reminders}) =>
+          push.state.isRegistered && reminders.state.scheduled.length > 0,
+      ),
+    )
+    .toBe(true);
+
+  await capture('reminder-toast', {
+    async prepare() {
+      await device.runOnFakes(({push, reminders}) =>
+        push.emitMessage(reminders.state.scheduled[0]),
+      );
+      await page.getByRole('button', {name: /Tap to show/}).tap({trial: true});
+    },
+  });
+});
