@@ -1,4 +1,4 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {showToast} from '../../components/ToastHost';
 import type {ReminderTarget} from '../../domain/types';
@@ -12,13 +12,10 @@ export function useNotificationNavigation(): void {
   useEffect(() => {
     function openTarget(target: ReminderTarget) {
       if (target.type === 'game') {
-        // push, because navigate would reuse another game's open carousel.
-        navigation.dispatch(
-          StackActions.push('TicketDetail', {
-            mode: 'game',
-            eventId: target.eventId,
-          }),
-        );
+        navigation.navigate('TicketDetail', {
+          mode: 'game',
+          eventId: target.eventId,
+        });
       } else {
         navigation.navigate('Tabs', {screen: 'Payments'}, {pop: true});
       }

@@ -9,6 +9,8 @@ import type {Reminder} from '../../domain/types';
 import {i18n} from '../../i18n';
 import {formatMatchup} from '../../i18n/labels';
 import {usePlatform} from '../app/useRuntime';
+import {getPaymentReminders} from '../payments/paymentReminders';
+import {usePlans} from '../payments/usePlans';
 import {useTicketWallet} from '../tickets/useTicketWallet';
 import {useNotificationPermission} from './useNotificationPermission';
 
@@ -32,6 +34,7 @@ export function useReminderSync(): void {
   const scheduler = usePlatform().reminders;
   const {isEnabled} = useNotificationPermission();
   const walletSnapshot = useTicketWallet().snapshot;
+  const plansSnapshot = usePlans().snapshot;
 
   useEffect(() => {
     function replaceReminders(reminders: Reminder[]) {
@@ -41,14 +44,13 @@ export function useReminderSync(): void {
 
     if (isEnabled === false) {
       replaceReminders([]);
-    } else if (isEnabled && walletSnapshot) {
+    } else if (isEnabled && walletSnapshot && plansSnapshot) {
       const now = Date.now();
-      const reminders = getGameReminders(
-        walletSnapshot.data,
-        now,
-        formatGameReminder,
-      );
+      const reminders = [
+        ...getGameReminders(walletSnapshot.data, now, formatGameReminder),
+        ...getPaymentReminders(plansSnapshot.data, now),
+      ];
       replaceReminders(selectUpcomingReminders(reminders, now));
     }
-  }, [scheduler, isEnabled, walletSnapshot]);
+  }, [scheduler, isEnabled, walletSnapshot, plansSnapshot]);
 }

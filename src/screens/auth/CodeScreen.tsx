@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import {Trans, useTranslation} from 'react-i18next';
-import type {TextInput} from 'react-native';
+import {View, type TextInput} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {FieldError} from '../../components/FieldError';
@@ -117,7 +117,9 @@ export function CodeScreen({navigation, route}: AuthScreenProps<'SignInCode'>) {
         onChangeText={changeCode}
       />
       <FieldError message={fieldMessage} />
-      {!needsNewCode && <ResendLink {...resendProps} />}
+      <View className="py-1.5">
+        {!needsNewCode && <ResendLink {...resendProps} />}
+      </View>
       <RequestNotice
         errorTitle={t(signInError ? 'auth.signInFailed' : 'auth.sendFailed')}
         error={signInError ?? resend.error}

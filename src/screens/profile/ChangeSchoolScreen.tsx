@@ -18,39 +18,38 @@ export function ChangeSchoolScreen({
   const currentSchool = useSession().school;
   const updateUser = useUpdateUser();
 
-  function reportFailure(error: Error, school: School) {
-    if (getErrorCode(error) === 'school_inactive') {
-      navigation.navigate('SchoolNotice', {school});
-      return;
+  // The outcome is a toast, because the user may leave before it arrives.
+  async function saveSchool(school: School) {
+    try {
+      await updateUser.mutateAsync({school});
+      showToast({
+        title: t('profile.school.changed', {school: school.name}),
+        icon: 'tickCircle',
+      });
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    } catch (error) {
+      showToast({
+        title: t('profile.school.changeFailed'),
+        message:
+          getErrorCode(error) === 'school_inactive'
+            ? t('profile.school.inactive', {school: school.name})
+            : getErrorMessage(error),
+        icon: 'warning',
+      });
     }
-    showToast({
-      title: t('profile.school.changeFailed'),
-      message: getErrorMessage(error),
-      icon: 'warning',
-    });
   }
 
-  function changeSchool(school: School) {
+  function selectSchool(school: School) {
     if (updateUser.isPending) {
       return;
     }
     if (school.id === currentSchool.id) {
-      navigation.popToTop();
-      return;
+      navigation.goBack();
+    } else {
+      saveSchool(school);
     }
-    updateUser.mutate(
-      {school},
-      {
-        onSuccess: () => {
-          navigation.popToTop();
-          showToast({
-            title: t('profile.school.changed', {school: school.name}),
-            icon: 'tickCircle',
-          });
-        },
-        onError: error => reportFailure(error, school),
-      },
-    );
   }
 
   return (
@@ -62,7 +61,7 @@ export function ChangeSchoolScreen({
           pendingSchoolId={
             updateUser.isPending ? updateUser.variables.school?.id : undefined
           }
-          onSelect={changeSchool}
+          onSelect={selectSchool}
         />
       </KeyboardAvoider>
     </Screen>

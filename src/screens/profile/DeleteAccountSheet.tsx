@@ -1,3 +1,4 @@
+import {usePreventRemove} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
@@ -6,7 +7,9 @@ import {Sheet} from '../../components/Sheet';
 import {showToast} from '../../components/ToastHost';
 import {useNow} from '../../hooks/app/useNow';
 import {useIsConnected} from '../../hooks/app/useRuntime';
+import {usePlans} from '../../hooks/payments/usePlans';
 import {useDeleteAccount} from '../../hooks/profile/useDeleteAccount';
+import {useUnsyncedScanCount} from '../../hooks/profile/useUnsyncedScanCount';
 import {useSession} from '../../hooks/session/useSession';
 import {useTicketWallet} from '../../hooks/tickets/useTicketWallet';
 import {getErrorMessage} from '../../i18n/errorMessages';
@@ -21,10 +24,18 @@ export function DeleteAccountSheet({
   const {user} = useSession();
   const isConnected = useIsConnected();
   const wallet = useTicketWallet().data;
-  const now = useNow();
+  const plans = usePlans().data;
+  const unsyncedScanCount = useUnsyncedScanCount();
+  const consequences = listDeletionConsequences(
+    {wallet, plans, unsyncedScanCount},
+    useNow(),
+  );
   const deletion = useDeleteAccount(() =>
     showToast({title: t('profile.deletion.done'), icon: 'tickCircle'}),
   );
+  // The sheet stays open until the request ends, so that a failure is seen.
+  usePreventRemove(deletion.isPending, () => undefined);
+
   return (
     <Sheet
       title={t('profile.deletion.title')}
@@ -68,10 +79,7 @@ export function DeleteAccountSheet({
       <AppText color="muted" className="mb-3.5">
         {t('profile.deletion.warning')}
       </AppText>
-      <ConsequenceList
-        tone="danger"
-        consequences={listDeletionConsequences(wallet, now)}
-      />
+      <ConsequenceList tone="danger" consequences={consequences} />
     </Sheet>
   );
 }

@@ -2,20 +2,18 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
-import {useSession, useSessionStore} from '../../hooks/session/useSession';
+import {useSessionStore} from '../../hooks/session/useSession';
 import {useTicketWallet} from '../../hooks/tickets/useTicketWallet';
 import type {MainScreenProps} from '../../navigation/types';
 import {ConsequenceList} from './components/ConsequenceList';
 
 export function SignOutSheet({navigation}: MainScreenProps<'SignOut'>) {
   const {t} = useTranslation();
-  const {user} = useSession();
   const signOut = useSessionStore(state => state.signOut);
   const {isOffline} = useTicketWallet();
   return (
     <Sheet
       title={t('profile.signOut.title')}
-      subtitle={user.email}
       onClose={navigation.goBack}
       footer={
         <>

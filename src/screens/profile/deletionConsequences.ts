@@ -1,5 +1,7 @@
 import {formatInstant} from '../../domain/dates';
 import type {TicketWallet} from '../../domain/models';
+import {formatCents} from '../../domain/money';
+import {getBalanceCents, isPlanOpen, type Plan} from '../../domain/plans';
 import {listTicketedGames, type TicketedGame} from '../../domain/ticketedGames';
 import {i18n} from '../../i18n';
 import {formatMatchup} from '../../i18n/labels';
@@ -43,9 +45,49 @@ function describeTickets(
   };
 }
 
+function describeBalance(plans: Plan[] | undefined): Consequence | null {
+  const detail = i18n.t('profile.deletion.balanceDetail');
+  if (!plans) {
+    return {
+      icon: 'card',
+      title: i18n.t('profile.deletion.unknownBalance'),
+      detail,
+    };
+  }
+  const balanceCents = plans
+    .filter(isPlanOpen)
+    .reduce((sum, plan) => sum + getBalanceCents(plan), 0);
+  if (balanceCents === 0) {
+    return null;
+  }
+  const amount = formatCents(balanceCents);
+  return {
+    icon: 'card',
+    title: i18n.t('profile.deletion.balance', {amount}),
+    detail,
+  };
+}
+
+function describeScans(count: number): Consequence | null {
+  if (count === 0) {
+    return null;
+  }
+  return {
+    icon: 'scan',
+    title: i18n.t('profile.deletion.scans', {count}),
+    detail: i18n.t('profile.deletion.scansDetail'),
+  };
+}
+
+interface AccountData {
+  wallet: TicketWallet | undefined;
+  plans: Plan[] | undefined;
+  unsyncedScanCount: number;
+}
+
 /** What deletion takes away. Data that has not loaded is named, never assumed empty. */
 export function listDeletionConsequences(
-  wallet: TicketWallet | undefined,
+  {wallet, plans, unsyncedScanCount}: AccountData,
   now: number,
 ): Consequence[] {
   const history: Consequence = {
@@ -53,7 +95,10 @@ export function listDeletionConsequences(
     title: i18n.t('profile.deletion.history'),
     detail: i18n.t('profile.deletion.historyDetail'),
   };
-  return [describeTickets(wallet, now), history].filter(
-    consequence => consequence !== null,
-  );
+  return [
+    describeTickets(wallet, now),
+    describeBalance(plans),
+    describeScans(unsyncedScanCount),
+    history,
+  ].filter(consequence => consequence !== null);
 }

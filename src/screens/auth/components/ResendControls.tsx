@@ -17,7 +17,7 @@ export function ResendLink({resendAt, isLoading, onPress}: ResendControlProps) {
   const {t} = useTranslation();
   const remainingSeconds = useSecondsUntil(resendAt);
   return (
-    <View className="my-1.5 min-h-11 items-start justify-center">
+    <View className="min-h-11 items-start justify-center">
       {remainingSeconds > 0 ? (
         <AppText weight="medium" color="muted">
           {t('auth.code.resendIn', {time: formatSeconds(remainingSeconds)})}

@@ -35,7 +35,7 @@ export function EmptyListState({search, hasQuery}: EmptyListStateProps) {
   const reason = hasQuery ? 'noMatch' : 'empty';
   return (
     <EmptyState
-      illustration={<IconDisc icon="search" size={96} />}
+      illustration={<IconDisc icon="school" size={96} />}
       title={t(`directory.${reason}.title`)}
       message={t(`directory.${reason}.message`)}
     />

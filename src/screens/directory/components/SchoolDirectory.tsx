@@ -8,6 +8,7 @@ import {useDebouncedValue} from '../../../hooks/directory/useDebouncedValue';
 import {useNearbyOrder} from '../../../hooks/directory/useNearbyOrder';
 import {useSchoolSearch} from '../../../hooks/directory/useSchoolSearch';
 import type {DirectoryParamList} from '../../../navigation/authTypes';
+import {getListContentStyle} from '../../../theme/layout';
 import {EmptyListState, NextPageState} from './ListStates';
 import {OrderControls} from './OrderControls';
 import {SchoolRow} from './SchoolRow';
@@ -90,15 +91,11 @@ export function SchoolDirectory({
         ListEmptyComponent={
           <EmptyListState search={search} hasQuery={hasQuery} />
         }
-        ListFooterComponent={
-          <View style={{paddingBottom}}>
-            <NextPageState search={search} />
-          </View>
-        }
+        ListFooterComponent={<NextPageState search={search} />}
         onEndReached={loadNextPage}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
-        contentContainerClassName="grow px-gutter"
+        contentContainerStyle={getListContentStyle(paddingBottom)}
       />
     </>
   );

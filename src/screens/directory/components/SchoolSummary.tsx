@@ -18,7 +18,8 @@ export function SchoolSummary({school, trailing}: SchoolSummaryProps) {
     <View className="flex-row items-center gap-3 py-3">
       <Crest school={school} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <View className="grow basis-32">
+        {/* Each basis leaves room for that school's badge at 360 points. */}
+        <View className={school.active ? 'grow basis-28' : 'grow basis-40'}>
           <AppText weight="semibold">{name}</AppText>
           <AppText variant="caption" color="muted">
             {t('directory.location', {city, state})}

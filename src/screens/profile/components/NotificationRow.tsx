@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
 import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {showToast} from '../../../components/ToastHost';
@@ -56,11 +56,12 @@ export function NotificationRow() {
         />
       </Touchable>
       {isDenied && (
-        <Banner
-          tone="warning"
+        <Button
+          variant="secondary"
+          size="small"
           icon="settings"
-          title={t('profile.notifications.deniedTitle')}
-          action={{label: t('common.openSettings'), onPress: openSettings}}
+          label={t('common.openSettings')}
+          onPress={openSettings}
           className="mb-3"
         />
       )}
