@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {expect, test} from '../support';
+import {hideScenarioCopies} from '../support/hideScenarioCopies';
 
 async function openProfile(page: Page) {
   await page.getByRole('tab', {name: 'Profile'}).click();
@@ -18,12 +19,15 @@ test('staff', async ({device, page, scenario, capture}) => {
 });
 
 test('fan', async ({device, page, scenario, capture}) => {
+  await hideScenarioCopies(page);
   await device.launch({email: scenario.emails.fan});
   await openProfile(page);
   await capture('profile');
 
   await page.getByRole('button', {name: /^School,/}).click();
-  await expect(page.getByRole('button', {name: /Not yet$/}).first()).toBeVisible();
+  await expect(
+    page.getByRole('button', {name: /Not yet$/}).first(),
+  ).toBeVisible();
   await capture('profile-change-school');
 
   await page.getByRole('button', {name: 'Back'}).click();

@@ -1,11 +1,13 @@
 import type {Page} from '@playwright/test';
-import {expect, readSignInCode, test, type Scenario} from '../support';
+import {expect, readSignInCode, test} from '../support';
+import {hideScenarioCopies} from '../support/hideScenarioCopies';
 
-const LONG_SCHOOL_NAME = 'Saint Bartholomew Polytechnic Institute of the Great Plains';
+const LONG_SCHOOL_NAME =
+  'Saint Bartholomew Polytechnic Institute of the Great Plains';
 
-async function openEmailScreen(page: Page, {school}: Scenario) {
-  await page.getByLabel('Search schools').fill(school.name);
-  await page.getByRole('button', {name: school.name}).first().click();
+async function openEmailScreen(page: Page, schoolName = 'Riverton State') {
+  await page.getByLabel('Search schools').fill(schoolName);
+  await page.getByRole('button', {name: schoolName}).first().click();
   await expect(page.getByRole('textbox', {name: 'Email'})).toBeVisible();
 }
 
@@ -14,14 +16,20 @@ async function submitEmail(page: Page, email: string) {
   await page.getByRole('button', {name: 'Send code'}).click();
 }
 
+test.beforeEach(({page}) => hideScenarioCopies(page));
+
 test('directory', async ({device, page, capture}) => {
   await device.launch();
-  await expect(page.getByRole('button', {name: /Not yet$/}).first()).toBeVisible();
+  await expect(
+    page.getByRole('button', {name: /Not yet$/}).first(),
+  ).toBeVisible();
   await capture('directory');
 
   await page.getByRole('button', {name: 'Near me'}).click();
   await expect(page.getByText('Nearest first')).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await expect(
+    page.getByRole('button', {name: /Not yet$/}).first(),
+  ).toContainText('Oak Terrace High');
   await capture('directory-nearby');
 
   await page.getByLabel('Search schools').fill('lakeview');
@@ -53,9 +61,9 @@ test('directory failures', async ({device, page, capture}) => {
   await capture('directory-offline');
 });
 
-test('email', async ({device, page, scenario, capture}) => {
+test('email', async ({device, page, capture}) => {
   await device.launch();
-  await openEmailScreen(page, scenario);
+  await openEmailScreen(page);
   await page.getByRole('textbox', {name: 'Email'}).fill('fan@example.com');
   await capture('sign-in-email');
 
@@ -79,12 +87,13 @@ test('email', async ({device, page, scenario, capture}) => {
   await capture('sign-in-email-offline');
 });
 
-test('code', async ({device, page, devApi, scenario, capture}) => {
-  const email = scenario.emails.fan;
+test('code', async ({device, page, devApi, capture}) => {
+  const email = 'jordan@example.com';
   const codeInput = page.getByRole('textbox', {name: '6-digit code'});
+  await devApi.client.delete('/dev/sign-in-limits', {params: {email}});
   await page.clock.install();
   await device.launch();
-  await openEmailScreen(page, scenario);
+  await openEmailScreen(page);
   await submitEmail(page, email);
   await codeInput.fill('482');
   await capture('sign-in-code');
@@ -95,15 +104,23 @@ test('code', async ({device, page, devApi, scenario, capture}) => {
   await capture('sign-in-code-wrong');
 
   await page.route('**/api/auth/verify', route =>
-    route.fulfill({status: 400, json: {code: 'code_expired', message: 'expired'}}),
+    route.fulfill({
+      status: 400,
+      json: {code: 'code_expired', message: 'expired'},
+    }),
   );
   await page.clock.fastForward(30_000);
   await codeInput.fill(code);
-  await expect(page.getByRole('button', {name: 'Send a new code'})).toBeEnabled();
+  await expect(
+    page.getByRole('button', {name: 'Send a new code'}),
+  ).toBeEnabled();
   await capture('sign-in-code-expired');
 
   await page.route('**/api/auth/code', route =>
-    route.fulfill({status: 503, json: {code: 'mail_unavailable', message: 'down'}}),
+    route.fulfill({
+      status: 503,
+      json: {code: 'mail_unavailable', message: 'down'},
+    }),
   );
   await page.getByRole('button', {name: 'Send a new code'}).click();
   await expect(page.getByText('Couldn’t send your code')).toBeVisible();
@@ -120,7 +137,7 @@ test.describe('with a long school name', () => {
     await expect(page.getByText(LONG_SCHOOL_NAME).first()).toBeVisible();
     await capture('directory-long-name');
 
-    await openEmailScreen(page, scenario);
+    await openEmailScreen(page, scenario.school.name);
     await capture('sign-in-email-long-name');
   });
 });
