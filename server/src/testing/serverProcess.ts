@@ -4,11 +4,14 @@ import {createServer, type AddressInfo} from 'node:net';
 import {setTimeout} from 'node:timers/promises';
 import {fileURLToPath} from 'node:url';
 import {DEVELOPMENT_ENVIRONMENT} from '../../dev/settings.js';
-import type {Environment} from '../settings.js';
+import {settingsSchema, type Environment} from '../settings.js';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 const START_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 100;
+
+/** Keeps a real card processor or key in `.env` away from the process. */
+const BLANK_SETTINGS = Object.fromEntries(Object.keys(settingsSchema.shape).map(name => [name, '']));
 
 export interface ServerProcess {
   url: string;
@@ -48,6 +51,7 @@ export async function startServerProcess(
     cwd: SERVER_DIRECTORY,
     env: {
       ...process.env,
+      ...BLANK_SETTINGS,
       ...DEVELOPMENT_ENVIRONMENT,
       SMTP_URL: `smtp://127.0.0.1:${await findFreePort()}`,
       LOG_LEVEL: 'info',

@@ -10,30 +10,32 @@ export interface UserChanges {
   pushEnabled?: boolean;
 }
 
+async function insertAndLockUsers(database: Queryable, emails: string[]): Promise<{id: string; email: string}[]> {
+  await database.query({
+    name: 'insert-users',
+    text: `INSERT INTO users (id, email)
+           SELECT * FROM unnest($1::text[], $2::text[])
+           ON CONFLICT (email) DO NOTHING`,
+    values: [emails.map(() => createId()), emails],
+  });
+  // The lock delays an account deletion until the caller's transaction ends.
+  const {rows} = await database.query<{id: string; email: string}>(
+    'SELECT id, email FROM users WHERE email = ANY($1) FOR KEY SHARE',
+    [emails],
+  );
+  // An account that was deleted between the two statements is created again.
+  return rows.length === emails.length ? rows : insertAndLockUsers(database, emails);
+}
+
 /**
  * Returns each email's user id, creating the users that do not exist.
  * The emails must have passed through `emailSchema`.
  */
-export async function findOrCreateUsers(
-  database: Queryable,
-  emails: string[],
-): Promise<Map<string, string>> {
+export async function findOrCreateUsers(database: Queryable, emails: string[]): Promise<Map<string, string>> {
   const userIdByEmail = new Map<string, string>();
   // Sorted, so that concurrent calls wait on each other in one order.
   for (const batch of splitIntoBatches([...new Set(emails)].sort())) {
-    await database.query({
-      name: 'insert-users',
-      text: `INSERT INTO users (id, email)
-             SELECT * FROM unnest($1::text[], $2::text[])
-             ON CONFLICT (email) DO NOTHING`,
-      values: [batch.map(() => createId()), batch],
-    });
-    // The lock delays an account deletion until the caller's transaction ends.
-    const {rows} = await database.query<{id: string; email: string}>(
-      'SELECT id, email FROM users WHERE email = ANY($1) FOR KEY SHARE',
-      [batch],
-    );
-    for (const {id, email} of rows) {
+    for (const {id, email} of await insertAndLockUsers(database, batch)) {
       userIdByEmail.set(email, id);
     }
   }
