@@ -1,5 +1,5 @@
-import {readFileSync} from 'node:fs';
-import {PKPass} from 'passkit-generator';
+import {Piscina} from 'piscina';
+import {MINUTE_MS} from '../clock.js';
 import type {AppleCredentials} from './credentials.js';
 import {
   formatEventName,
@@ -8,13 +8,13 @@ import {
   type PassContent,
 } from './passContent.js';
 
-const IMAGE_DIRECTORY = new URL('../../assets/apple-pass/', import.meta.url);
-const IMAGES = Object.fromEntries(
-  ['icon.png', 'icon@2x.png', 'icon@3x.png'].map(fileName => [
-    fileName,
-    readFileSync(new URL(fileName, IMAGE_DIRECTORY)),
-  ]),
-);
+/** Signing takes tens of milliseconds, which would stall gate scans on the main thread. */
+const signingPool = new Piscina({
+  filename: new URL('applePassWorker.js', import.meta.url).href,
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: MINUTE_MS,
+});
 
 /** Above this relative luminance, black text has more contrast than white. */
 const LIGHT_BACKGROUND_LUMINANCE = 0.179;
@@ -39,63 +39,72 @@ function getPassColors(hexColor: string) {
   };
 }
 
-function addFields(pass: PKPass, content: PassContent): void {
+function createFields(content: PassContent) {
   const {ticket, event} = content;
   // Preformatted, because Wallet would show a date in the phone's time zone.
   const startTime = getLocalStartTime(content);
-  pass.headerFields.push({
-    key: 'date',
-    label: startTime.format('h:mm A z'),
-    value: startTime.format('MMM D, YYYY'),
-  });
-  pass.primaryFields.push({
-    key: 'opponent',
-    label: event.sport.toUpperCase(),
-    value: `vs ${event.opponent}`,
-  });
-  pass.secondaryFields.push(
-    {key: 'venue', label: 'VENUE', value: event.venue},
-    {key: 'type', label: 'TICKET', value: ticket.typeName},
-  );
-  const locationFields = [
-    {key: 'gate', label: 'GATE', value: ticket.gate ?? 'Any'},
-    {key: 'seat', label: 'SEAT', value: ticket.seat ?? ''},
-    {key: 'lot', label: 'LOT', value: ticket.lot ?? ''},
-  ];
-  pass.auxiliaryFields.push(...locationFields.filter(field => field.value));
-  pass.backFields.push({
-    key: 'updates',
-    label: 'Schedule changes',
-    value:
-      'Check the Homestand app for the latest game time. This code still works if the game moves.',
-  });
+  return {
+    headerFields: [
+      {
+        key: 'date',
+        label: startTime.format('h:mm A z'),
+        value: startTime.format('MMM D, YYYY'),
+      },
+    ],
+    primaryFields: [
+      {
+        key: 'opponent',
+        label: event.sport.toUpperCase(),
+        value: `vs ${event.opponent}`,
+      },
+    ],
+    secondaryFields: [
+      {key: 'venue', label: 'VENUE', value: event.venue},
+      {key: 'type', label: 'TICKET', value: ticket.typeName},
+    ],
+    auxiliaryFields: [
+      {key: 'gate', label: 'GATE', value: ticket.gate ?? 'Any'},
+      {key: 'seat', label: 'SEAT', value: ticket.seat},
+      {key: 'lot', label: 'LOT', value: ticket.lot},
+    ].filter(field => field.value !== null),
+    backFields: [
+      {
+        key: 'updates',
+        label: 'Schedule changes',
+        value:
+          'Check the Homestand app for the latest game time. This code still works if the game moves.',
+      },
+    ],
+  };
 }
 
 /** Returns a signed `.pkpass` archive. */
-export function createApplePass(
-  credentials: AppleCredentials,
+export async function createApplePass(
+  {passTypeId, teamId, certificates}: AppleCredentials,
   content: PassContent,
-): Buffer {
+): Promise<Buffer> {
   const {ticket, event, school} = content;
-  const pass = new PKPass(IMAGES, credentials.certificates, {
+  const passJson = JSON.stringify({
     formatVersion: 1,
-    passTypeIdentifier: credentials.passTypeId,
-    teamIdentifier: credentials.teamId,
+    passTypeIdentifier: passTypeId,
+    teamIdentifier: teamId,
     serialNumber: ticket.id,
     groupingIdentifier: event.id,
     organizationName: school.name,
     logoText: school.name,
     description: `${school.name} ticket: ${formatEventName(event)}`,
     ...getPassColors(getPassColor(school)),
+    relevantDate: event.startsAt,
+    barcodes: [
+      {
+        format: 'PKBarcodeFormatQR',
+        message: ticket.qrPayload,
+        messageEncoding: 'iso-8859-1',
+        altText: ticket.number,
+      },
+    ],
+    eventTicket: createFields(content),
   });
-  pass.type = 'eventTicket';
-  pass.setRelevantDate(new Date(event.startsAt));
-  pass.setBarcodes({
-    format: 'PKBarcodeFormatQR',
-    message: ticket.qrPayload,
-    messageEncoding: 'iso-8859-1',
-    altText: ticket.number,
-  });
-  addFields(pass, content);
-  return pass.getAsBuffer();
+  const archive: Uint8Array = await signingPool.run({passJson, certificates});
+  return Buffer.from(archive);
 }
