@@ -22,6 +22,7 @@ const variants: Record<TextVariant, {className: string; weight: FontWeight}> = {
   heading: {className: 'text-heading', weight: 'semibold'},
   subheading: {className: 'text-subheading', weight: 'semibold'},
   body: {className: 'text-body', weight: 'regular'},
+  tab: {className: 'text-tab', weight: 'semibold'},
   caption: {className: 'text-caption', weight: 'medium'},
   overline: {
     className: 'text-overline uppercase tracking-[0.9px]',

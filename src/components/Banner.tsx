@@ -35,25 +35,27 @@ export function Banner({
         className,
       )}>
       <Icon name={icon} size={22} color={color} />
-      <View accessible role="status" className="flex-1">
-        <AppText weight="semibold" color={color}>
-          {title}
-        </AppText>
-        {message !== '' && (
-          <AppText variant="caption" color={color}>
-            {message}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View accessible role="status" className="grow basis-44">
+          <AppText weight="semibold" color={color}>
+            {title}
           </AppText>
+          {message !== '' && (
+            <AppText variant="caption" color={color}>
+              {message}
+            </AppText>
+          )}
+        </View>
+        {action && (
+          <Touchable
+            onPress={action.onPress}
+            className="-my-1.5 min-h-11 min-w-11 justify-center">
+            <AppText weight="semibold" color={color} className="underline">
+              {action.label}
+            </AppText>
+          </Touchable>
         )}
       </View>
-      {action && (
-        <Touchable
-          onPress={action.onPress}
-          className="-my-1.5 min-h-11 min-w-11 max-w-[40%] items-center justify-center">
-          <AppText weight="semibold" color={color} className="underline">
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import {clsx} from 'clsx';
 import {View} from 'react-native';
 import {useAnnouncement} from '../hooks/app/useAnnouncement';
 import {AppText} from './AppText';
@@ -7,7 +8,8 @@ import {Icon} from './Icon';
 export function FieldError({message}: {message?: string}) {
   useAnnouncement(message);
   return (
-    <View className="min-h-6 flex-row gap-1.5 pt-1.5">
+    <View
+      className={clsx('min-h-6 flex-row gap-1.5 pt-1.5', message && 'pb-1.5')}>
       {message && (
         <>
           <Icon name="info" size={16} color="danger" />

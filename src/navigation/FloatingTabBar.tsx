@@ -65,7 +65,7 @@ function TabItem({name, isSelected, onPress}: TabItemProps) {
         />
         {isSelected && (
           <AppText
-            weight="semibold"
+            variant="tab"
             color="inverse"
             numberOfLines={1}
             adjustsFontSizeToFit
