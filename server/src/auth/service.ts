@@ -77,5 +77,7 @@ export async function signInWithCode(
   if (result instanceof ApiError) {
     throw result;
   }
+  // The code is used up, so a second phone needs a new one without the wait.
+  await rateLimits.codeResend.reset(hashEmail(settings, request.email));
   return result;
 }
