@@ -235,6 +235,8 @@ describe('paging', () => {
       it.each([
         ['', 'true'],
         ['school', `name ILIKE '%school%'`],
+        ['elem', `name ILIKE '%elementary%'`],
+        ['lincoln', `name ILIKE '%lincoln%'`],
         ['twin', `city = 'Twin'`],
         ['texas', `state = 'TX'`],
       ])('returns each match of %j exactly once', async (query, condition) => {

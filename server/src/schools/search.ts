@@ -18,7 +18,7 @@ interface Coordinates {
   lng: number;
 }
 
-/** Schools of equal relevance. A school belongs to the first tier that it matches. */
+/** Schools of equal relevance. No school is in two tiers of one search. */
 interface Tier {
   condition: string;
   /** Whether a common query, such as "high", can match much of the table. */
@@ -34,7 +34,11 @@ interface TierSearch {
 
 type SchoolRow = School & {sortKey: SearchCursor['sortKey']};
 
-function createTermCondition(termQuery: string): string {
+/** The exclusions are part of the `tsquery`, so that the index evaluates them. */
+function createTermCondition(included: string, ...excluded: string[]): string {
+  const termQuery = [included, ...excluded.map(query => `!(${query})`)].join(
+    ' & ',
+  );
   return `search_terms @@ ${pg.escapeLiteral(termQuery)}::tsquery`;
 }
 
@@ -46,13 +50,21 @@ function listTiers(query: string): Tier[] {
   if (!queries) {
     return [];
   }
-  const wordPrefixes = createTermCondition(queries.wordPrefixes);
+  const {exactName, namePrefix, wholeWords, wordPrefixes} = queries;
+  const isActiveMatch = `active AND ${createTermCondition(wordPrefixes, exactName)}`;
+  const createLaterTier = (condition: string, canBeLarge: boolean) => ({
+    condition: `${condition} AND NOT (${isActiveMatch})`,
+    canBeLarge,
+  });
   return [
-    {condition: createTermCondition(queries.exactName), canBeLarge: false},
-    {condition: `active AND ${wordPrefixes}`, canBeLarge: false},
-    {condition: createTermCondition(queries.namePrefix), canBeLarge: false},
-    {condition: createTermCondition(queries.wholeWords), canBeLarge: true},
-    {condition: wordPrefixes, canBeLarge: true},
+    {condition: createTermCondition(exactName), canBeLarge: false},
+    {condition: isActiveMatch, canBeLarge: false},
+    createLaterTier(createTermCondition(namePrefix, exactName), false),
+    createLaterTier(createTermCondition(wholeWords, namePrefix), true),
+    createLaterTier(
+      createTermCondition(wordPrefixes, wholeWords, namePrefix),
+      true,
+    ),
   ];
 }
 
@@ -128,11 +140,8 @@ export async function searchSchools(
     if (tierIndex < (cursor?.tierIndex ?? 0) || matches.length > PAGE_SIZE) {
       continue;
     }
-    const exclusions = tiers
-      .slice(0, tierIndex)
-      .map(({condition}) => `NOT (${condition})`);
     const rows = await searchTier(database, tier, {
-      condition: [tier.condition, ...exclusions].join(' AND '),
+      condition: tier.condition,
       origin,
       after: tierIndex === cursor?.tierIndex ? cursor : null,
       limit: PAGE_SIZE + 1 - matches.length,
