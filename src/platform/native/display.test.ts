@@ -114,8 +114,21 @@ describe('wake lock', () => {
   });
 
   it('lets the display sleep on release', () => {
-    createWakeLockService().release();
+    const wakeLock = createWakeLockService();
+    wakeLock.acquire();
+
+    wakeLock.release();
 
     expect(deactivateKeepAwake).toHaveBeenCalled();
+  });
+
+  it('keeps the display awake while another holder remains', () => {
+    const wakeLock = createWakeLockService();
+    wakeLock.acquire();
+    wakeLock.acquire();
+
+    wakeLock.release();
+
+    expect(deactivateKeepAwake).not.toHaveBeenCalled();
   });
 });

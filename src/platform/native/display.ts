@@ -49,6 +49,20 @@ export function createBrightnessService(): BrightnessService {
   };
 }
 
+/** Counts its holders, since a reminder can open a ticket above the scanner. */
 export function createWakeLockService(): WakeLockService {
-  return {acquire: activateKeepAwake, release: deactivateKeepAwake};
+  let holderCount = 0;
+
+  return {
+    acquire() {
+      holderCount += 1;
+      activateKeepAwake();
+    },
+    release() {
+      holderCount -= 1;
+      if (holderCount === 0) {
+        deactivateKeepAwake();
+      }
+    },
+  };
 }

@@ -4,6 +4,7 @@ import notifee, {
   TriggerType,
 } from 'react-native-notify-kit';
 import type {Reminder} from '../../domain/types';
+import {i18n} from '../../i18n';
 import type {ReminderScheduler} from '../notifications';
 import {getNotificationPermission} from './notificationPermission';
 import {REMINDER_CHANNEL_ID, createNotification} from './reminderNotification';
@@ -18,7 +19,7 @@ async function replaceReminders(reminders: Reminder[]): Promise<void> {
 
   await notifee.createChannel({
     id: REMINDER_CHANNEL_ID,
-    name: 'Reminders',
+    name: i18n.t('common.reminderChannel'),
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
