@@ -1,0 +1,193 @@
+import {decodeQrCode, expect, test, TEST_CARDS, type Scenario} from './support';
+import {
+  addTickets,
+  confirmCash,
+  enterCard,
+  interruptSale,
+  launchIntoCart,
+  openBoxOffice,
+  pressButton,
+  startCheckout,
+  waitForHeading,
+} from './support/boxOffice';
+import type {DevApi} from '../dev/devApi';
+
+/** The settlement job leaves a charge alone for the processor's 10 s deadline. */
+const SETTLEMENT_TIMEOUT_MS = 60_000;
+
+function getBuyerEmail({emails}: Scenario): string {
+  return emails.fan.replace('fan', 'buyer');
+}
+
+async function getBuyerTickets(devApi: DevApi, scenario: Scenario) {
+  const email = getBuyerEmail(scenario);
+  await devApi.createSession(email, scenario.school.id);
+  return (await devApi.getTicketWallet(email)).tickets;
+}
+
+test.beforeEach(({device, scenario}) => launchIntoCart(device, scenario));
+
+test('with 1 ticket left, selling 2 is sold out and selling 1 reaches the buyer', async ({
+  device,
+  page,
+  scenario,
+}) => {
+  await addTickets(page, ['Sideline', 'Sideline']);
+  await startCheckout(page, getBuyerEmail(scenario));
+  await confirmCash(page);
+  await expect(
+    page.getByRole('status').filter({hasText: 'Sold out'}),
+  ).toContainText('Sideline: only 1 left.');
+
+  await pressButton(page, 'Edit cart');
+  await pressButton(page, 'Remove Sideline');
+  await pressButton(page, 'Check out');
+  await confirmCash(page);
+  await waitForHeading(page, 'Sale complete');
+
+  await device.launch({
+    email: getBuyerEmail(scenario),
+    schoolId: scenario.school.id,
+  });
+  await expect(page.getByRole('button', {name: /Sideline/})).toHaveCount(1);
+});
+
+test('a $25 cash sale with $40 tendered shows $15 change', async ({
+  page,
+  scenario,
+}) => {
+  await addTickets(page, ['Adult', 'Adult', 'Student']);
+  await startCheckout(page, getBuyerEmail(scenario));
+  await page.getByLabel('Cash received', {exact: true}).fill('40');
+  await expect(page.getByLabel('Change due $15.00')).toBeVisible();
+
+  await pressButton(page, 'Confirm $40.00 received');
+
+  await waitForHeading(page, 'Sale complete');
+  await expect(page.getByLabel('Change due $15.00')).toBeVisible();
+});
+
+test('each pass of a season ticket is legible on screen once scrolled to', async ({
+  page,
+  scenario,
+  devApi,
+}) => {
+  await addTickets(page, ['Football season']);
+  await startCheckout(page, getBuyerEmail(scenario));
+  await confirmCash(page);
+  await pressButton(page, 'Show tickets');
+  const passes = await getBuyerTickets(devApi, scenario);
+  const getPayload = (eventId: string) =>
+    passes.find(pass => pass.eventId === eventId)?.qrPayload;
+  const codes = page.getByRole('img', {name: 'Ticket QR code'});
+
+  await expect
+    .poll(() => decodeQrCode(codes.first()))
+    .toBe(getPayload(scenario.eventIds.nextGame));
+  await page.getByText('Ticket number').nth(3).scrollIntoViewIfNeeded();
+  await expect
+    .poll(() => decodeQrCode(codes.last()))
+    .toBe(getPayload(scenario.eventIds.seasonFinale));
+  expect(await codes.count()).toBeLessThan(passes.length);
+});
+
+test('the buyer is emailed the order', async ({page, scenario, devApi}) => {
+  await addTickets(page, ['Adult']);
+  await startCheckout(page, getBuyerEmail(scenario));
+  await confirmCash(page);
+  const orderNumber = await page.getByText(/^\d{4}-\d{4}$/).innerText();
+
+  await expect
+    .poll(() => devApi.getInbox(getBuyerEmail(scenario)))
+    .toMatchObject([
+      {
+        subject: expect.stringContaining(orderNumber),
+        attachmentNames: [expect.stringMatching(/\.png$/)],
+      },
+    ]);
+});
+
+test('a second card completes a sale that the first one failed', async ({
+  page,
+  scenario,
+  devApi,
+}) => {
+  await addTickets(page, ['Sideline']);
+  await startCheckout(page, getBuyerEmail(scenario));
+  await enterCard(page, TEST_CARDS.declined.number);
+  await pressButton(page, 'Charge $35.00');
+  await expect(page.getByText('Your card was declined.')).toBeVisible();
+
+  await enterCard(page, TEST_CARDS.approved.number);
+  await pressButton(page, 'Charge $35.00');
+
+  await waitForHeading(page, 'Sale complete');
+  expect(await getBuyerTickets(devApi, scenario)).toHaveLength(1);
+});
+
+test('a slow card completes once after the app is killed while paying', async ({
+  device,
+  page,
+  scenario,
+  devApi,
+}) => {
+  await addTickets(page, ['Sideline']);
+  await startCheckout(page, getBuyerEmail(scenario));
+  await enterCard(page, TEST_CARDS.slow.number);
+  const clerkApi = await devApi.createUserClient(scenario.emails.boxOffice);
+  const orderRequest = page.waitForRequest('**/api/orders');
+  await pressButton(page, 'Charge $35.00');
+  const {id} = (await orderRequest).postDataJSON();
+  await expect(() => clerkApi.get(`/orders/${id}`)).toPass();
+
+  await device.relaunch();
+  await openBoxOffice(page);
+
+  await waitForHeading(page, 'Sale complete', SETTLEMENT_TIMEOUT_MS);
+  expect(await getBuyerTickets(devApi, scenario)).toHaveLength(1);
+});
+
+test('a cash sale whose response is lost completes once after a restart', async ({
+  device,
+  page,
+  scenario,
+  devApi,
+}) => {
+  await addTickets(page, ['Adult']);
+  await startCheckout(page, getBuyerEmail(scenario));
+  const restoreNetwork = await interruptSale(page, 'response');
+  await confirmCash(page, '$20');
+  await expect(page.getByLabel('Hold the cash $20.00')).toBeVisible();
+
+  await device.quit();
+  await restoreNetwork();
+  await device.relaunch();
+  await openBoxOffice(page);
+
+  await expect(page.getByLabel('Change due $10.00')).toBeVisible();
+  expect(await getBuyerTickets(devApi, scenario)).toHaveLength(1);
+});
+
+test('a cash sale whose request is lost can be made again after a restart', async ({
+  device,
+  page,
+  scenario,
+  devApi,
+}) => {
+  await addTickets(page, ['Adult']);
+  await startCheckout(page, getBuyerEmail(scenario));
+  const restoreNetwork = await interruptSale(page, 'request');
+  await confirmCash(page, '$20');
+  await waitForHeading(page, 'Checking this sale');
+  await device.quit();
+  await restoreNetwork();
+  await device.relaunch();
+  await openBoxOffice(page);
+  await expect(page.getByLabel('Hand back $20.00')).toBeVisible();
+
+  await pressButton(page, 'Try again');
+  await confirmCash(page, '$20');
+
+  await waitForHeading(page, 'Sale complete');
+  expect(await getBuyerTickets(devApi, scenario)).toHaveLength(1);
+});
