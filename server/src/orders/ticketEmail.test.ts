@@ -8,7 +8,7 @@ import {
   createUserFixture,
 } from '../testing/fixtures.js';
 import {createTestContext} from '../testing/testContext.js';
-import {renderQrCode} from './ticketEmail.js';
+import {renderQrCode} from './qrImage.js';
 
 const context = await createTestContext();
 
@@ -41,9 +41,7 @@ it("shows each ticket's QR code inline", async () => {
   const [{html, attachments}] = await deliverEmails(sale);
 
   expect(attachments.map(({content}) => content)).toEqual(
-    await Promise.all(
-      sale.tickets.map(({qrPayload}) => renderQrCode(qrPayload)),
-    ),
+    sale.tickets.map(({qrPayload}) => renderQrCode(qrPayload)),
   );
   expect(html.match(/(?<=src="cid:)[^"]+/g)).toEqual(
     attachments.map(({cid}) => cid),

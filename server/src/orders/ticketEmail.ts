@@ -1,12 +1,18 @@
+import {setImmediate} from 'node:timers/promises';
 import moment from 'moment-timezone';
-import QRCode from 'qrcode';
 import {getRequiredValue} from '../collections.js';
 import type {Event} from '../events/schemas.js';
 import {html, renderEmailHtml, type Html} from '../mail/html.js';
 import type {MailAttachment, MailMessage} from '../mail/mailer.js';
+import {
+  formatReceiptText,
+  renderReceiptTable,
+  type ReceiptRow,
+} from '../mail/receiptTable.js';
 import {formatCents} from '../payments/money.js';
 import type {School} from '../schools/schemas.js';
 import type {Ticket} from '../tickets/schemas.js';
+import {renderQrCode} from './qrImage.js';
 import type {Sale} from './schemas.js';
 
 /**
@@ -15,29 +21,17 @@ import type {Sale} from './schemas.js';
  */
 const MAXIMUM_CODE_COUNT = 60;
 
-/** With the default four-module quiet zone, a payload gives 285 × 285 pixels. */
-const PIXELS_PER_MODULE = 5;
-
 interface TicketBlock {
   title: string;
   details: string[];
   image: MailAttachment;
 }
 
-type ReceiptRow = [label: string, value: string];
-
-export function renderQrCode(payload: string): Promise<Buffer> {
-  return QRCode.toBuffer(payload, {
-    errorCorrectionLevel: 'M',
-    scale: PIXELS_PER_MODULE,
-  });
-}
-
-async function createTicketBlock(
+function createTicketBlock(
   ticket: Ticket,
   event: Event,
   timezone: string,
-): Promise<TicketBlock> {
+): TicketBlock {
   const startTime =
     event.status === 'postponed'
       ? 'Postponed, new date to come'
@@ -53,7 +47,7 @@ async function createTicketBlock(
       filename: `ticket-${ticket.number}.png`,
       contentType: 'image/png',
       cid: `${ticket.number}@homestand`,
-      content: await renderQrCode(ticket.qrPayload),
+      content: renderQrCode(ticket.qrPayload),
     },
   };
 }
@@ -88,13 +82,6 @@ function renderTicketBlock({title, details, image}: TicketBlock): Html {
   </div>`;
 }
 
-function renderReceiptRow([label, value]: ReceiptRow): Html {
-  return html`<tr>
-    <td style="padding:6px 12px 6px 0;color:#5A5E69">${label}</td>
-    <td style="padding:6px 0;text-align:right;font-weight:bold">${value}</td>
-  </tr>`;
-}
-
 function createIntroduction(omittedCount: number): string {
   const introduction =
     'Show each code at the gate. Your tickets are also in the Homestand app when you sign in with this email address.';
@@ -111,10 +98,11 @@ export async function createTicketEmail(
   const eventById = new Map(sale.events.map(event => [event.id, event]));
   const validTickets = sale.tickets.filter(({status}) => status === 'valid');
   const blocks: TicketBlock[] = [];
-  // One at a time, so that requests are served between two images.
   for (const ticket of validTickets.slice(0, MAXIMUM_CODE_COUNT)) {
     const event = getRequiredValue(eventById, ticket.eventId);
-    blocks.push(await createTicketBlock(ticket, event, school.timezone));
+    blocks.push(createTicketBlock(ticket, event, school.timezone));
+    // Lets requests be served between two images.
+    await setImmediate();
   }
 
   const heading = `Your ${school.name} tickets`;
@@ -124,19 +112,15 @@ export async function createTicketEmail(
     heading,
     introduction,
     ...blocks.map(({title, details}) => [title, ...details].join('\n')),
-    rows.map(([label, value]) => `${label}: ${value}`).join('\n'),
+    formatReceiptText(rows),
   ];
   return {
     subject: `${heading} (order ${sale.order.number})`,
-    text: `${paragraphs.join('\n\n')}\n`,
+    text: paragraphs.join('\n\n'),
     html: renderEmailHtml(
       heading,
       html`<p style="margin:0 0 20px">${introduction}</p>
-        ${blocks.map(renderTicketBlock)}
-        <table
-          style="width:100%;padding-top:10px;border-top:2px dashed #E2E2E8">
-          ${rows.map(renderReceiptRow)}
-        </table>`,
+        ${blocks.map(renderTicketBlock)} ${renderReceiptTable(rows)}`,
     ),
     attachments: blocks.map(block => block.image),
   };

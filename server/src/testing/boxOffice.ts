@@ -10,6 +10,7 @@ import {
   createUserFixture,
   type FixtureContext,
 } from './fixtures.js';
+import {createCard} from './planFixtures.js';
 
 /** A signed-in seller, and a home game with one $10.00 type named Adult. */
 export async function createBoxOfficeFixture(
@@ -46,7 +47,7 @@ export async function createBoxOfficeFixture(
     return createCashOrder({
       method: 'card',
       tenderedCents: undefined,
-      card: {number, expiryMonth: 8, expiryYear: 2039, securityCode: '123'},
+      card: createCard(number),
       ...overrides,
     });
   }
