@@ -27,7 +27,7 @@ async function getBuyerTickets(devApi: DevApi, scenario: Scenario) {
 
 test.beforeEach(({device, scenario}) => launchIntoCart(device, scenario));
 
-test('with 1 ticket left, selling 2 is sold out and selling 1 reaches the buyer', async ({
+test('acceptance 9: with 1 ticket left, selling 2 is sold out and selling 1 reaches the buyer', async ({
   device,
   page,
   scenario,
@@ -52,7 +52,7 @@ test('with 1 ticket left, selling 2 is sold out and selling 1 reaches the buyer'
   await expect(page.getByRole('button', {name: /Sideline/})).toHaveCount(1);
 });
 
-test('a $25 cash sale with $40 tendered shows $15 change', async ({
+test('acceptance 10: a $25 cash sale with $40 tendered shows $15 change', async ({
   page,
   scenario,
 }) => {
@@ -114,11 +114,11 @@ test('a second card completes a sale that the first one failed', async ({
 }) => {
   await addTickets(page, ['Sideline']);
   await startCheckout(page, getBuyerEmail(scenario));
-  await enterCard(page, TEST_CARDS.declined.number);
+  await enterCard(page, TEST_CARDS.declined);
   await pressButton(page, 'Charge $35.00');
   await expect(page.getByText('Your card was declined.')).toBeVisible();
 
-  await enterCard(page, TEST_CARDS.approved.number);
+  await enterCard(page, TEST_CARDS.approved);
   await pressButton(page, 'Charge $35.00');
 
   await waitForHeading(page, 'Sale complete');
@@ -133,7 +133,7 @@ test('a slow card completes once after the app is killed while paying', async ({
 }) => {
   await addTickets(page, ['Sideline']);
   await startCheckout(page, getBuyerEmail(scenario));
-  await enterCard(page, TEST_CARDS.slow.number);
+  await enterCard(page, TEST_CARDS.slow);
   const clerkApi = await devApi.createUserClient(scenario.emails.boxOffice);
   const orderRequest = page.waitForRequest('**/api/orders');
   await pressButton(page, 'Charge $35.00');

@@ -54,14 +54,14 @@ test('box office: card sale', async ({device, page, scenario, capture}) => {
   await launchIntoCart(device, scenario);
   await addTickets(page, ['Football season', 'Tailgate, Lot C']);
   await startCheckout(page, BUYER_EMAIL);
-  await enterCard(page, TEST_CARDS.declined.number);
+  await enterCard(page, TEST_CARDS.declined);
   await capture('box-office-checkout-card');
 
   await pressButton(page, 'Charge $320.00');
   await expect(page.getByText('Your card was declined.')).toBeVisible();
   await capture('box-office-checkout-declined');
 
-  await enterCard(page, TEST_CARDS.approved.number);
+  await enterCard(page, TEST_CARDS.approved);
   await pressButton(page, 'Charge $320.00');
   await waitForHeading(page, 'Sale complete');
   await capture('box-office-complete-card');
@@ -182,4 +182,21 @@ test('box office: no ticket types', async ({
   await pressButton(page, 'Retry');
   await waitForHeading(page, 'No tickets to sell');
   await capture('box-office-cart-no-types');
+});
+
+test('box office: server unreachable', async ({
+  device,
+  page,
+  scenario,
+  capture,
+}) => {
+  await launchIntoCart(device, scenario);
+  await addTickets(page, FAMILY_CART);
+  await page.route('**/api/events/*/ticket-types', route =>
+    route.fulfill(SERVER_ERROR),
+  );
+  await device.setInBackground(true);
+  await device.setInBackground(false);
+  await expect(page.getByText('Selling is paused')).toBeVisible();
+  await capture('box-office-cart-paused');
 });

@@ -1,4 +1,5 @@
 import {expect, type Page} from '@playwright/test';
+import {fillCardForm} from './cardForm';
 import type {Device} from './Device';
 import type {Scenario} from './scenario';
 
@@ -51,11 +52,12 @@ export async function confirmCash(
   await pressButton(page, /^Confirm \$/);
 }
 
-export async function enterCard(page: Page, cardNumber: string): Promise<void> {
+export async function enterCard(
+  page: Page,
+  card: {number: string},
+): Promise<void> {
   await page.getByRole('radio', {name: 'Card'}).click();
-  await page.getByLabel('Card number').fill(cardNumber);
-  await page.getByLabel('Expires').fill('0839');
-  await page.getByLabel('Security code').fill('123');
+  await fillCardForm(page, card);
 }
 
 export async function waitForHeading(

@@ -11,8 +11,7 @@ export interface SaleDraft {
   /** Empties the cart, unless the event is the one already selected. */
   selectEvent(eventId: string): void;
   setQuantity(ticketTypeId: string, quantity: number): void;
-  setBuyerEmail(buyerEmail: string): void;
-  setMethod(method: PaymentMethod): void;
+  saveCheckout(fields: Pick<SaleDetails, 'buyerEmail' | 'method'>): void;
   /** Refills the draft from a sale that failed, possibly before a restart. */
   restoreSale(details: SaleDetails): void;
   /** Keeps the payment method for the next buyer. */
@@ -38,9 +37,7 @@ export function createSaleDraftStore(): SaleDraftStore {
       set({quantities: {...get().quantities, [ticketTypeId]: quantity}});
     },
 
-    setBuyerEmail: buyerEmail => set({buyerEmail}),
-
-    setMethod: method => set({method}),
+    saveCheckout: ({buyerEmail, method}) => set({buyerEmail, method}),
 
     restoreSale({event, cart, buyerEmail, method}) {
       const quantities = Object.fromEntries(

@@ -2,21 +2,13 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useEffect} from 'react';
 import {useForm} from 'react-hook-form';
 import {z} from 'zod';
-import {EMPTY_CARD_TEXT, type CardText} from '../../domain/card';
+import {EMPTY_CARD_TEXT} from '../../domain/card';
 import {createEmailSchema} from '../../domain/email';
 import {formatCents} from '../../domain/money';
-import type {Payment, PaymentMethod} from '../../domain/sale';
+import type {Payment} from '../../domain/sale';
 import {i18n} from '../../i18n';
 import {amountSchema, cardSchema} from '../payments/formSchemas';
 import {useSaleDraft} from './useSaleDraft';
-
-/** The checkout fields as typed. */
-export interface CheckoutText {
-  buyerEmail: string;
-  method: PaymentMethod;
-  tendered: string;
-  card: CardText;
-}
 
 export interface CheckoutValues {
   buyerEmail: string;
@@ -60,16 +52,15 @@ function createCheckoutSchema(totalCents: number) {
   return z.discriminatedUnion('method', [cashSchema, cardPaymentSchema]);
 }
 
+/** The checkout fields as typed. */
+export type CheckoutText = z.input<ReturnType<typeof createCheckoutSchema>>;
+
 /** The checkout form. The email and the method survive a trip back to the cart. */
 export function useCheckoutForm(totalCents: number) {
-  const {buyerEmail, method, setBuyerEmail, setMethod} = useSaleDraft(
-    draft => draft,
-  );
+  const {buyerEmail, method, saveCheckout} = useSaleDraft(draft => draft);
   const isFree = totalCents === 0;
-  const schema: z.ZodType<CheckoutValues, unknown> =
-    createCheckoutSchema(totalCents);
-  const form = useForm<CheckoutText, unknown, CheckoutValues>({
-    resolver: zodResolver(schema as z.ZodType<CheckoutValues, CheckoutText>),
+  const form = useForm({
+    resolver: zodResolver(createCheckoutSchema(totalCents)),
     defaultValues: {
       buyerEmail,
       method: isFree ? 'cash' : method,
@@ -78,18 +69,7 @@ export function useCheckoutForm(totalCents: number) {
     },
   });
 
-  useEffect(
-    () =>
-      form.subscribe({
-        name: ['buyerEmail', 'method'],
-        formState: {values: true},
-        callback({values}) {
-          setBuyerEmail(values.buyerEmail);
-          setMethod(values.method);
-        },
-      }),
-    [form, setBuyerEmail, setMethod],
-  );
+  useEffect(() => () => saveCheckout(form.getValues()), [form, saveCheckout]);
 
   return form;
 }

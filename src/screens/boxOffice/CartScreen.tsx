@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
+import {Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
@@ -8,10 +9,10 @@ import {EventSummary} from '../../components/EventSummary';
 import {IconDisc} from '../../components/IconDisc';
 import {PullToRefresh} from '../../components/PullToRefresh';
 import {Screen} from '../../components/Screen';
-import {Skeleton, SkeletonRows} from '../../components/Skeleton';
 import {TopBar} from '../../components/TopBar';
 import {Touchable} from '../../components/Touchable';
 import {createCart, MAX_TICKET_COUNT} from '../../domain/cart';
+import {useIsConnected} from '../../hooks/app/useRuntime';
 import {useSaleDraft} from '../../hooks/boxOffice/useSaleDraft';
 import {useTicketTypes} from '../../hooks/boxOffice/useTicketTypes';
 import {useSession} from '../../hooks/session/useSession';
@@ -20,6 +21,7 @@ import type {BoxOfficeScreenProps} from '../../navigation/BoxOfficeNavigator';
 import {CartFooter} from './components/CartFooter';
 import {OfflineNotice} from './components/OfflineNotice';
 import {TicketTypeList} from './components/TicketTypeList';
+import {TicketTypeSkeleton} from './components/TicketTypeSkeleton';
 
 interface EmptyTypeListProps {
   query: ReturnType<typeof useTicketTypes>;
@@ -47,19 +49,14 @@ function EmptyTypeList({query, onChangeEvent}: EmptyTypeListProps) {
       />
     );
   }
-  return (
-    <View className="mt-3.5">
-      <Skeleton>
-        <SkeletonRows rowCount={4} />
-      </Skeleton>
-    </View>
-  );
+  return <TicketTypeSkeleton />;
 }
 
 export function CartScreen({navigation, route}: BoxOfficeScreenProps<'Cart'>) {
   const {t} = useTranslation();
   const {event} = route.params;
   const {school} = useSession();
+  const isConnected = useIsConnected();
   const query = useTicketTypes(event.id);
   const quantities = useSaleDraft(draft => draft.quantities);
   const ticketTypes = query.data ?? [];
@@ -75,9 +72,18 @@ export function CartScreen({navigation, route}: BoxOfficeScreenProps<'Cart'>) {
       <TopBar title={t('boxOffice.title')} />
       <ScrollView
         refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-        contentContainerClassName="grow px-gutter pb-5 pt-1.5">
+        contentContainerClassName="grow px-gutter pb-11 pt-1.5">
         <View className="gap-3.5">
           {hasTypes && <OfflineNotice />}
+          {hasTypes && isConnected && query.isError && (
+            <Banner
+              tone="warning"
+              icon="cloudOff"
+              title={t('boxOffice.cart.paused')}
+              message={getErrorMessage(query.error)}
+              action={{label: t('common.retry'), onPress: query.refetch}}
+            />
+          )}
           <Touchable
             accessibilityHint={t('boxOffice.cart.otherEvent')}
             onPress={changeEvent}>
@@ -102,6 +108,7 @@ export function CartScreen({navigation, route}: BoxOfficeScreenProps<'Cart'>) {
       {hasTypes && (
         <CartFooter
           cart={cart}
+          isDisabled={!isConnected || query.isError}
           onCheckOut={() => navigation.navigate('Checkout', {event, cart})}
         />
       )}

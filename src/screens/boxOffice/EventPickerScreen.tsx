@@ -53,9 +53,12 @@ function EmptyEventList() {
     );
   }
   return (
-    <Skeleton>
-      <SkeletonRows rowCount={4} />
-    </Skeleton>
+    <>
+      <SectionLabel label={t('boxOffice.events.heading')} />
+      <Skeleton>
+        <SkeletonRows rowCount={4} />
+      </Skeleton>
+    </>
   );
 }
 

@@ -1,4 +1,5 @@
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useSaleAttempt} from '../../hooks/boxOffice/useSaleAttempt';
 import {useSaleDraft} from '../../hooks/boxOffice/useSaleDraft';
 import type {BoxOfficeScreenProps} from '../../navigation/BoxOfficeNavigator';
@@ -6,10 +7,11 @@ import {CheckingSale} from './components/CheckingSale';
 import {CompletedSale} from './components/CompletedSale';
 import {FailedSale} from './components/FailedSale';
 
-/** The stack's only screen, so no other sale can start until this one has ended. */
-export function SaleOutcomeScreen({
-  navigation,
-}: BoxOfficeScreenProps<'SaleOutcome'>) {
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
+type SaleOutcomeProps = BoxOfficeScreenProps<'SaleOutcome'>;
+
+function SaleOutcome({navigation}: SaleOutcomeProps) {
   const {attempt, dismiss} = useSaleAttempt();
   const startNewSale = useSaleDraft(draft => draft.startNewSale);
   const restoreSale = useSaleDraft(draft => draft.restoreSale);
@@ -69,3 +71,26 @@ export function SaleOutcomeScreen({
       );
   }
 }
+
+/**
+ * The stack's only screen, so no other sale can start until this one has ended.
+ * It ignores touches at first: its buttons replace the checkout's, so the second
+ * tap of a double tap would dismiss the change due.
+ */
+export function SaleOutcomeScreen(props: SaleOutcomeProps) {
+  const [isTouchable, setIsTouchable] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setIsTouchable(true),
+      DOUBLE_TAP_INTERVAL_MS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <View className="flex-1" style={isTouchable ? null : styles.untouchable}>
+      <SaleOutcome {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({untouchable: {pointerEvents: 'none'}});

@@ -32,10 +32,13 @@ function describeShortages(error: ApiError): string {
     .join(' ');
 }
 
-function describeCause(error: ApiError): {title: string; reason?: string} {
+function describeCause(error: ApiError): {title: string; reason: string} {
   const {declineMessage} = error.details;
   if (typeof declineMessage === 'string') {
-    return {title: declineMessage};
+    return {
+      title: declineMessage,
+      reason: i18n.t('boxOffice.failure.declineAdvice'),
+    };
   }
   if (error.code === 'sold_out') {
     return {

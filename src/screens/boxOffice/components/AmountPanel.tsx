@@ -22,13 +22,13 @@ export function AmountPanel({tone, label, cents}: AmountPanelProps) {
       role="status"
       aria-label={`${label} ${amount}`}
       className={clsx(
-        'flex-row flex-wrap items-center justify-between gap-x-3 rounded-card px-5 py-[18px]',
+        'flex-row flex-wrap items-center justify-between gap-x-3 rounded-card px-5 py-5',
         tintClass,
       )}>
       <AppText variant="subheading" color={color} className="shrink">
         {label}
       </AppText>
-      <AppText variant="display" color={color} className="shrink">
+      <AppText variant="figure" color={color} className="shrink">
         {amount}
       </AppText>
     </View>

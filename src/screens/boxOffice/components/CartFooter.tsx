@@ -6,10 +6,10 @@ import {MAX_TICKET_COUNT, type Cart} from '../../../domain/cart';
 import {formatCents} from '../../../domain/money';
 import {useAnnouncement} from '../../../hooks/app/useAnnouncement';
 import {useBottomPadding} from '../../../hooks/app/useBottomPadding';
-import {useIsConnected} from '../../../hooks/app/useRuntime';
 import {i18n} from '../../../i18n';
 import {joinDetails} from '../../../i18n/labels';
-import {floatingShadow} from '../../../theme/layout';
+
+const upwardShadow = {boxShadow: '0 -6px 20px rgba(0, 0, 0, 0.1)'};
 
 function describeContents({lines, ticketCount}: Cart): string {
   if (ticketCount === 0) {
@@ -27,12 +27,12 @@ function describeContents({lines, ticketCount}: Cart): string {
 
 interface CartFooterProps {
   cart: Cart;
+  isDisabled: boolean;
   onCheckOut: () => void;
 }
 
-export function CartFooter({cart, onCheckOut}: CartFooterProps) {
+export function CartFooter({cart, isDisabled, onCheckOut}: CartFooterProps) {
   const {t} = useTranslation();
-  const isConnected = useIsConnected();
   const paddingBottom = useBottomPadding();
   const isEmpty = cart.ticketCount === 0;
   const ticketCount = t('common.ticketCount', {count: cart.ticketCount});
@@ -41,8 +41,8 @@ export function CartFooter({cart, onCheckOut}: CartFooterProps) {
 
   return (
     <View
-      className="gap-3 rounded-t-hero bg-surface px-gutter pt-5"
-      style={[floatingShadow, {paddingBottom}]}>
+      className="-mx-px -mt-6 gap-3 rounded-t-hero border border-b-0 border-border bg-surface px-gutter pt-5"
+      style={[upwardShadow, {paddingBottom}]}>
       <View accessible className="flex-row items-center gap-3">
         <View className="flex-1">
           <AppText weight="semibold">{ticketCount}</AppText>
@@ -54,7 +54,7 @@ export function CartFooter({cart, onCheckOut}: CartFooterProps) {
       </View>
       <Button
         label={t('boxOffice.checkOut')}
-        isDisabled={isEmpty || !isConnected}
+        isDisabled={isEmpty || isDisabled}
         onPress={onCheckOut}
       />
     </View>

@@ -63,7 +63,7 @@ export function CashFields({totalCents, isDisabled}: CashFieldsProps) {
       <View
         role="radiogroup"
         aria-label={t('boxOffice.checkout.quickAmounts')}
-        className="mb-3.5 flex-row flex-wrap gap-2">
+        className="mb-3.5 mt-1 flex-row flex-wrap gap-2">
         {[totalCents, ...getQuickAmounts(totalCents)].map(cents => (
           <Touchable
             key={cents}

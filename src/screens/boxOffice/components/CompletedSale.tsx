@@ -9,6 +9,7 @@ import {
 import {ScrollScreen} from '../../../components/ScrollScreen';
 import {formatCents} from '../../../domain/money';
 import type {Sale} from '../../../domain/sale';
+import {formatCardLabel} from '../../../hooks/payments/cardLabel';
 import {i18n} from '../../../i18n';
 import {createLineRows, formatPrice} from '../labels';
 import {AmountPanel} from './AmountPanel';
@@ -24,14 +25,9 @@ function createReceiptRows({order}: Sale): ReceiptRow[] {
       value: formatCents(order.tenderedCents),
     });
   }
-  if (order.cardLastFour) {
-    rows.push({
-      label: i18n.t('boxOffice.methods.card'),
-      value: i18n.t('boxOffice.complete.card', {
-        brand: order.cardBrand,
-        lastFour: order.cardLastFour,
-      }),
-    });
+  const cardLabel = formatCardLabel(order);
+  if (cardLabel) {
+    rows.push({label: i18n.t('boxOffice.methods.card'), value: cardLabel});
   }
   return rows;
 }

@@ -12,7 +12,8 @@ interface ConfirmButtonProps extends Omit<ButtonProps, 'label'> {
 /** Names the amount that pressing it confirms or charges. */
 export function ConfirmButton({cart, ...props}: ConfirmButtonProps) {
   const {t} = useTranslation();
-  const {method, tendered = ''} = useWatch<CheckoutText>();
+  const method = useWatch<CheckoutText, 'method'>({name: 'method'});
+  const tendered = useWatch<CheckoutText, 'tendered'>({name: 'tendered'});
 
   if (cart.totalCents === 0) {
     const label = t('boxOffice.checkout.issueFree', {count: cart.ticketCount});

@@ -17,7 +17,7 @@ export function MethodSelector({isDisabled}: {isDisabled: boolean}) {
     <View
       role="radiogroup"
       aria-label={t('boxOffice.checkout.method')}
-      className="mb-3.5 flex-row rounded-full bg-surface-muted p-1">
+      className="mb-3.5 mt-1 flex-row rounded-full bg-surface-muted p-1">
       {METHODS.map(method => {
         const isSelected = method === field.value;
         const color = isSelected ? 'inverse' : 'muted';

@@ -1,8 +1,8 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CardSegment} from '../../../components/Card';
 import {SectionLabel} from '../../../components/SectionLabel';
 import type {TicketType} from '../../../domain/cart';
-import {useSaleDraft} from '../../../hooks/boxOffice/useSaleDraft';
 import {TicketTypeRow} from './TicketTypeRow';
 
 interface TicketTypeListProps {
@@ -15,8 +15,6 @@ function TicketTypeSection({
   ticketTypes,
   isCartFull,
 }: TicketTypeListProps & {label: string}) {
-  const quantities = useSaleDraft(draft => draft.quantities);
-  const setQuantity = useSaleDraft(draft => draft.setQuantity);
   if (ticketTypes.length === 0) {
     return null;
   }
@@ -28,32 +26,29 @@ function TicketTypeSection({
           key={type.id}
           isFirst={index === 0}
           isLast={index === ticketTypes.length - 1}>
-          <TicketTypeRow
-            type={type}
-            quantity={quantities[type.id] ?? 0}
-            isCartFull={isCartFull}
-            onChange={quantity => setQuantity(type.id, quantity)}
-          />
+          <TicketTypeRow type={type} isCartFull={isCartFull} />
         </CardSegment>
       ))}
     </>
   );
 }
 
-export function TicketTypeList({ticketTypes, isCartFull}: TicketTypeListProps) {
-  const {t} = useTranslation();
-  return (
-    <>
-      <TicketTypeSection
-        label={t('boxOffice.cart.gameTickets')}
-        ticketTypes={ticketTypes.filter(type => type.kind !== 'season')}
-        isCartFull={isCartFull}
-      />
-      <TicketTypeSection
-        label={t('boxOffice.cart.seasonTickets')}
-        ticketTypes={ticketTypes.filter(type => type.kind === 'season')}
-        isCartFull={isCartFull}
-      />
-    </>
-  );
-}
+export const TicketTypeList = memo(
+  ({ticketTypes, isCartFull}: TicketTypeListProps) => {
+    const {t} = useTranslation();
+    return (
+      <>
+        <TicketTypeSection
+          label={t('boxOffice.cart.gameTickets')}
+          ticketTypes={ticketTypes.filter(type => type.kind !== 'season')}
+          isCartFull={isCartFull}
+        />
+        <TicketTypeSection
+          label={t('boxOffice.cart.seasonTickets')}
+          ticketTypes={ticketTypes.filter(type => type.kind === 'season')}
+          isCartFull={isCartFull}
+        />
+      </>
+    );
+  },
+);
