@@ -49,7 +49,7 @@ test('acceptance 9: with 1 ticket left, selling 2 is sold out and selling 1 reac
     email: getBuyerEmail(scenario),
     schoolId: scenario.school.id,
   });
-  await expect(page.getByRole('button', {name: /Sideline/})).toHaveCount(1);
+  await expect(page.getByRole('button', {name: '1 ticket'})).toBeVisible();
 });
 
 test('acceptance 10: a $25 cash sale with $40 tendered shows $15 change', async ({
