@@ -275,6 +275,18 @@ describe('refusals', () => {
     expect((await getFanTicket(other.fan)).status).toBe('valid');
   });
 
+  it('keeps the first of two scans that share an id in one batch', async () => {
+    const {staff, tickets} = await createGateFixture(context, 2);
+    const id = createId();
+
+    const receipts = await uploadScans(
+      staff,
+      tickets.map(ticket => createScanFixture(context, ticket, {id})),
+    );
+
+    expect(receipts).toMatchObject([{status: 'recorded'}, {status: 'refused'}]);
+  });
+
   it('refuses more than 500 scans', async () => {
     const {staff, tickets} = await createGateFixture(context);
     const scan = createScanFixture(context, tickets[0]);

@@ -50,12 +50,13 @@ async function requireGateRoles(
   }
 }
 
+/** Returns what is now stored under each id of `scans`. */
 async function recordScans(
   transaction: Transaction,
   staffUserId: string,
   scans: NewScan[],
   ticketById: Map<string, LockedTicket>,
-): Promise<void> {
+): Promise<Map<string, StoredScan>> {
   const newScans = await insertNewScans(transaction, staffUserId, scans);
   const {keptScans, flaggedScanIds} = resolveAdmissions(newScans, ticketById);
   if (keptScans.length > 0) {
@@ -64,6 +65,15 @@ async function recordScans(
   if (flaggedScanIds.length > 0) {
     await flagScans(transaction, flaggedScanIds);
   }
+
+  // The usual batch has no repeat and no conflict, and needs no reading back.
+  if (newScans.length === scans.length && flaggedScanIds.length === 0) {
+    return new Map(scans.map(scan => [scan.id, {...scan, flagged: false}]));
+  }
+  return findScans(
+    transaction,
+    scans.map(scan => scan.id),
+  );
 }
 
 function createRefusal(id: string | null): ScanReceipt {
@@ -107,7 +117,7 @@ export async function recordScanBatch(
       transaction,
       scans.flatMap(scan => scan.ticketId ?? []),
     );
-    const rowByScan = new Map<unknown, NewScan>();
+    const rowByScan = new Map<ScanBatch['scans'][number], NewScan>();
     for (const scan of scans) {
       const ticket = scan.ticketId ? ticketById.get(scan.ticketId) : undefined;
       const isOfSchool =
@@ -118,16 +128,11 @@ export async function recordScanBatch(
         scannedAt: correctScanTime(scan, batch.sentAt, now),
       });
     }
-    await recordScans(
+    const storedScanById = await recordScans(
       transaction,
       staffUserId,
       [...rowByScan.values()],
       ticketById,
-    );
-
-    const storedScanById = await findScans(
-      transaction,
-      scans.map(scan => scan.id),
     );
     return batch.scans.map(scan => {
       const row = rowByScan.get(scan);

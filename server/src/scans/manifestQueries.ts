@@ -71,7 +71,9 @@ export async function getChangedTickets(
            NOT pg_visible_in_snapshot(change_xid, $2)
            AND change_xid < pg_snapshot_xmax(pg_current_snapshot())))
        ORDER BY change_xid, id
-       LIMIT $5
+       -- As a subquery, the limit makes the planner read in index order even
+       -- when the statistics predate the event; otherwise each page sorts it.
+       LIMIT (SELECT $5::integer)
      )
      SELECT concat('[', string_agg(ticket::text, ','), ']') AS "ticketsJson",
             count(*) AS "rowCount",

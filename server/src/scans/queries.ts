@@ -1,3 +1,4 @@
+import {getRequiredValue} from '../collections.js';
 import type {Queryable} from '../database/pool.js';
 import type {Transaction} from '../database/transaction.js';
 import type {TicketStatus} from '../tickets/schemas.js';
@@ -37,23 +38,24 @@ export async function lockTickets(
   return new Map(rows.map(ticket => [ticket.id, ticket]));
 }
 
-/** Returns the scans that were inserted; it skips an id that is already stored. */
+/** Returns the scans that were inserted: the first of each id that was not stored. */
 export async function insertNewScans(
   transaction: Transaction,
   staffUserId: string,
   scans: NewScan[],
 ): Promise<NewScan[]> {
-  const {rows} = await transaction.query<NewScan>(
+  const scanById = new Map(scans.toReversed().map(scan => [scan.id, scan]));
+  // The order keeps two uploads of the same scans from deadlocking.
+  const {rows} = await transaction.query<{id: string}>(
     `INSERT INTO scans (id, event_id, ticket_id, gate, scanned_at, result, staff_user_id)
      SELECT scan.*, $2 FROM json_to_recordset($1) AS scan(
        id text, "eventId" text, "ticketId" text, gate text, "scannedAt" timestamptz, result text)
      ORDER BY scan.id
      ON CONFLICT (id) DO NOTHING
-     RETURNING id, event_id AS "eventId", ticket_id AS "ticketId", gate,
-               scanned_at AS "scannedAt", result`,
-    [JSON.stringify(scans), staffUserId],
+     RETURNING id`,
+    [JSON.stringify([...scanById.values()]), staffUserId],
   );
-  return rows;
+  return rows.map(({id}) => getRequiredValue(scanById, id));
 }
 
 export async function findScans(
