@@ -1,10 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '../../components/Button';
-import {FocusedStatusBar} from '../../components/FocusedStatusBar';
 import {IconButton} from '../../components/IconButton';
 import {TopBar} from '../../components/TopBar';
 import {useBottomPadding} from '../../hooks/app/useBottomPadding';
@@ -92,8 +91,9 @@ export function CameraScreen({navigation}: GateScreenProps<'Camera'>) {
   const hasCamera = permission === 'granted' && !notice;
 
   return (
-    <ThemeScope scheme="dark" className="flex-1 bg-ink">
-      <FocusedStatusBar />
+    <ThemeScope scheme="dark" className="flex-1 bg-surface">
+      {/* Also while the lookup sheet has focus, since this screen shows behind it. */}
+      <StatusBar barStyle="light-content" />
       {hasCamera && (
         <>
           <camera.CameraView

@@ -39,7 +39,7 @@ export class GateScanner {
     lastOutcome: null,
   }));
   private readonly codesInView = new CodesInView();
-  private lastSubmission: Promise<void> = Promise.resolve();
+  private lastTask: Promise<unknown> = Promise.resolve();
   private liveCheckFailedAt = -Infinity;
 
   constructor(
@@ -58,18 +58,18 @@ export class GateScanner {
     }
     this.codesInView.addCode(qrText, now);
     await this.runInOrder(async () => {
-      if (this.isAwaitingTap()) {
+      const isSaved =
+        !this.isAwaitingTap() && (await this.processScan({qrText}));
+      if (!isSaved) {
         // It is scanned after the tap, if it is still in view.
         this.codesInView.removeCode(qrText);
-      } else {
-        await this.processScan({qrText});
       }
     });
   }
 
   /** Scans a ticket that staff found by its number. */
-  admitTicket(ticketId: string): Promise<void> {
-    return this.runInOrder(() => this.processScan({ticketId}));
+  async admitTicket(ticketId: string): Promise<void> {
+    await this.runInOrder(() => this.processScan({ticketId}));
   }
 
   dismissOutcome(outcome: ScanOutcome): void {
@@ -83,13 +83,16 @@ export class GateScanner {
     return shownOutcome !== null && !isAdmitted(shownOutcome);
   }
 
-  private runInOrder(task: () => Promise<void>): Promise<void> {
-    this.lastSubmission = this.lastSubmission.then(task, task);
-    return this.lastSubmission;
+  private runInOrder(task: () => Promise<unknown>): Promise<unknown> {
+    this.lastTask = this.lastTask.then(task, task);
+    return this.lastTask;
   }
 
-  /** Saves before the live check, so an unsaved scan uses up no ticket. */
-  private async processScan(input: ScanInput): Promise<void> {
+  /**
+   * Resolves to whether the scan was saved. That precedes the live check, so an
+   * unsaved scan uses up no ticket.
+   */
+  private async processScan(input: ScanInput): Promise<boolean> {
     const {queue} = this.dependencies;
     const verdict = getScanVerdict(input, this.manifestSync.manifest);
     const scan: Scan = {
@@ -104,7 +107,7 @@ export class GateScanner {
       await queue.saveScan(scan);
     } catch {
       this.showOutcome({scan, verdict, isSaved: false});
-      return;
+      return false;
     }
 
     const finalVerdict = this.shouldCheckLive(verdict)
@@ -118,6 +121,7 @@ export class GateScanner {
     this.manifestSync.applyAdmissions(listAdmissions([finalScan]));
     queue.enqueueScan(finalScan);
     this.showOutcome({scan: finalScan, verdict: finalVerdict, isSaved: true});
+    return true;
   }
 
   private shouldCheckLive(verdict: Verdict): boolean {

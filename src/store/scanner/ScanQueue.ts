@@ -42,9 +42,11 @@ export class ScanQueue {
     this.changeCount(1);
   }
 
-  /** scans are from listScans. */
+  /** scans are from listScans. One that stays stored uploads again, harmlessly, after a restart. */
   async removeScans(scans: Scan[]): Promise<void> {
-    await removeQueuedScans(this.storage, this.userId, scans);
+    await removeQueuedScans(this.storage, this.userId, scans).catch(
+      () => undefined,
+    );
     const removedScans = scans.filter(scan =>
       this.scansByEventId.get(scan.eventId)?.delete(scan),
     );

@@ -46,7 +46,12 @@ export function startScanUpload({
     let batch = queue.listScans(eventId).slice(0, MAX_BATCH_SIZE);
     while (batch.length > 0 && !isStopped) {
       await uploadScans(api, batch);
-      await saveUploadedAdmissions(storage, eventId, listAdmissions(batch));
+      // The server has them now, so a full phone must not stop the next batch.
+      await saveUploadedAdmissions(
+        storage,
+        eventId,
+        listAdmissions(batch),
+      ).catch(() => undefined);
       await queue.removeScans(batch);
       batch = queue.listScans(eventId).slice(0, MAX_BATCH_SIZE);
     }
