@@ -16,6 +16,14 @@ test('staff', async ({device, page, scenario, capture}) => {
   await page.getByRole('button', {name: 'Staff mode'}).click();
   await expect(page.getByRole('button', {name: 'Box office'})).toBeVisible();
   await capture('staff-mode');
+
+  await page.route('**/api/me', route =>
+    route.fulfill({json: {...scenario.logins.staff.user, roles: ['fan']}}),
+  );
+  await device.setInBackground(true);
+  await device.setInBackground(false);
+  await expect(page.getByText('No staff access')).toBeVisible();
+  await capture('staff-mode-no-access');
 });
 
 test('fan', async ({device, page, scenario, capture}) => {

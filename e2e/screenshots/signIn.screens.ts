@@ -110,6 +110,9 @@ test('code', async ({device, page, devApi, capture}) => {
     }),
   );
   await page.clock.fastForward(30_000);
+  await expect(page.getByRole('button', {name: 'Resend code'})).toBeVisible();
+  await capture('sign-in-code-resend');
+
   await codeInput.fill(code);
   await expect(
     page.getByRole('button', {name: 'Send a new code'}),
