@@ -49,9 +49,9 @@ export class FakeApi {
   }
 
   readonly adapter: AxiosAdapter = async config => {
-    const [path, queryString] = config.url.split('?');
+    const [path = '', queryString] = (config.url ?? '').split('?');
     const request = {
-      method: config.method.toUpperCase(),
+      method: (config.method ?? 'get').toUpperCase(),
       path,
       query: {
         ...Object.fromEntries(new URLSearchParams(queryString)),

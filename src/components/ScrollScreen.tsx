@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {useBottomPadding} from '../hooks/app/useBottomPadding';
+import {FormScrollView} from './FormScrollView';
 import {KeyboardAvoider} from './KeyboardAvoider';
 import {Screen, type ScreenProps} from './Screen';
 
@@ -22,11 +23,9 @@ export function ScrollScreen({
     <Screen glow={glow}>
       <KeyboardAvoider>
         {header}
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="grow px-gutter pb-2">
+        <FormScrollView contentContainerClassName="grow px-gutter pb-2">
           {children}
-        </ScrollView>
+        </FormScrollView>
         <View className="gap-2.5 px-gutter pt-2" style={{paddingBottom}}>
           {footer}
         </View>

@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBottomPadding} from '../hooks/app/useBottomPadding';
 import {MOTION_DURATION_MS} from '../theme/layout';
 import {AppText} from './AppText';
+import {FormScrollView} from './FormScrollView';
 import {IconButton} from './IconButton';
 import {KeyboardAvoider} from './KeyboardAvoider';
 
@@ -64,12 +65,11 @@ export function Sheet({
               onPress={onClose}
             />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             className="grow-0"
             contentContainerClassName="px-gutter">
             {children}
-          </ScrollView>
+          </FormScrollView>
           <View className="gap-2.5 px-gutter pt-3.5">{footer}</View>
         </View>
       </Animated.View>

@@ -13,10 +13,7 @@ interface TicketQrCodeProps {
   size: number;
 }
 
-export const TicketQrCode = memo(function TicketQrCode({
-  payload,
-  size,
-}: TicketQrCodeProps) {
+export const TicketQrCode = memo(({payload, size}: TicketQrCodeProps) => {
   const {t} = useTranslation();
   return (
     <View accessible role="img" aria-label={t('common.qrCode')}>

@@ -43,7 +43,7 @@ export class DocumentStorage {
     private readonly prefix: string,
   ) {}
 
-  /** Resolves to undefined for a missing document. */
+  /** Resolves to undefined when name is not stored. */
   read<Document>(name: string): Promise<Document | undefined> {
     return this.enqueue(async () => {
       const chunkKeys = await this.readChunkKeys([name]);

@@ -46,7 +46,7 @@ export function createSessionScope(
   const queryClient = createQueryClient();
   const storage = createUserStorage(services.keyValueStorage);
 
-  async function close(): Promise<void> {
+  async function closeScope(): Promise<void> {
     isClosed = true;
     queryClient.clear();
     // Offline, the server session stays until it expires; its token is gone.
@@ -59,5 +59,5 @@ export function createSessionScope(
     ]);
   }
 
-  return {api, queryClient, storage, close};
+  return {api, queryClient, storage, close: closeScope};
 }

@@ -52,7 +52,7 @@ async function openPass(name: string | RegExp) {
 
 async function launchOnTicket(tickets = [ticket], events = [event]) {
   const phone = await launchSignedIn({events, tickets});
-  await openPass(/Seat 1$/);
+  await openPass(/Seat 1\b/);
   return phone;
 }
 
@@ -61,7 +61,7 @@ function getVisiblePayload() {
   return image?.findByType(QRCode).props.value;
 }
 
-async function swipe(translationX: number) {
+async function swipeCarousel(translationX: number) {
   act(() =>
     fireGestureHandler(getByGestureTestId('pass-swipe'), [
       {translationX: 0, velocityX: 0},
@@ -203,7 +203,7 @@ describe('carousel', () => {
   it('moves to the next ticket on a swipe', async () => {
     await launchOnTicket([ticket, secondTicket]);
 
-    await swipe(-200);
+    await swipeCarousel(-200);
 
     expect(getVisiblePayload()).toBe(secondTicket.qrPayload);
   });
@@ -211,7 +211,7 @@ describe('carousel', () => {
   it('stays on its ticket after a short drag', async () => {
     await launchOnTicket([ticket, secondTicket]);
 
-    await swipe(-30);
+    await swipeCarousel(-30);
 
     expect(getVisiblePayload()).toBe(ticket.qrPayload);
   });

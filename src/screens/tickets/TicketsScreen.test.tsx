@@ -34,7 +34,7 @@ describe('ticket list', () => {
 
     expect(rows).toHaveLength(3);
     expect(rows[0]).toHaveTextContent('SeasonSeat 12');
-    expect(rows[1]).toHaveTextContent('SingleGeneral admission');
+    expect(rows[1]).toHaveTextContent('SingleGeneral admissionAdult');
     expect(rows[2]).toHaveTextContent('TailgateLot C');
   });
 

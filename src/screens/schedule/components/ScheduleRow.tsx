@@ -50,78 +50,80 @@ interface ScheduleRowProps {
   now: number;
 }
 
-export const ScheduleRow = memo(function ScheduleRow({
-  entry: {event, isFirstOfMonth, isLastOfMonth},
-  school,
-  tickets,
-  isNext,
-  now,
-}: ScheduleRowProps) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {timezone} = school;
-  const isPlayable = event.status === 'scheduled' || event.status === 'live';
-  const ticketCount = isPlayable ? countHeldTickets(tickets ?? []) : 0;
+export const ScheduleRow = memo(
+  ({
+    entry: {event, isFirstOfMonth, isLastOfMonth},
+    school,
+    tickets,
+    isNext,
+    now,
+  }: ScheduleRowProps) => {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const {timezone} = school;
+    const isPlayable = event.status === 'scheduled' || event.status === 'live';
+    const ticketCount = isPlayable ? countHeldTickets(tickets ?? []) : 0;
 
-  const content = (
-    <View className="flex-row items-center gap-3 py-3">
-      <DateBadge
-        instant={event.startsAt}
-        timezone={timezone}
-        topLine="weekday"
-        highlightColor={isNext ? getSchoolColors(school).primary : undefined}
-      />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <View className="grow basis-32">
-          <AppText weight="semibold">{formatMatchup(event)}</AppText>
-          <AppText variant="caption" color="muted">
-            {joinDetails(
-              event.sport,
-              formatInstant(event.startsAt, timezone, 'time'),
+    const content = (
+      <View className="flex-row items-center gap-3 py-3">
+        <DateBadge
+          instant={event.startsAt}
+          timezone={timezone}
+          topLine="weekday"
+          highlightColor={isNext ? getSchoolColors(school).primary : undefined}
+        />
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <View className="grow basis-32">
+            <AppText weight="semibold">{formatMatchup(event)}</AppText>
+            <AppText variant="caption" color="muted">
+              {joinDetails(
+                event.sport,
+                formatInstant(event.startsAt, timezone, 'time'),
+              )}
+            </AppText>
+            <AppText variant="caption" color="muted">
+              {joinDetails(
+                t(event.home ? 'schedule.home' : 'schedule.away'),
+                event.venue,
+              )}
+            </AppText>
+          </View>
+          <View className="gap-1">
+            <EventStatusChip event={event} now={now} />
+            {event.status === 'final' && <ResultChip event={event} />}
+            {ticketCount > 0 && (
+              <Chip
+                tone="single"
+                icon="ticket"
+                label={t('common.ticketCount', {count: ticketCount})}
+              />
             )}
-          </AppText>
-          <AppText variant="caption" color="muted">
-            {joinDetails(
-              t(event.home ? 'schedule.home' : 'schedule.away'),
-              event.venue,
-            )}
-          </AppText>
-        </View>
-        <View className="gap-1">
-          <EventStatusChip event={event} now={now} />
-          {event.status === 'final' && <ResultChip event={event} />}
-          {ticketCount > 0 && (
-            <Chip
-              tone="single"
-              icon="ticket"
-              label={t('common.ticketCount', {count: ticketCount})}
-            />
-          )}
+          </View>
         </View>
       </View>
-    </View>
-  );
+    );
 
-  return (
-    <>
-      {isFirstOfMonth && (
-        <SectionLabel label={formatMonth(event, now, timezone)} />
-      )}
-      <CardSegment isFirst={isFirstOfMonth} isLast={isLastOfMonth}>
-        {tickets ? (
-          <Touchable
-            onPress={() =>
-              navigation.navigate('TicketDetail', {
-                mode: 'game',
-                eventId: event.id,
-              })
-            }>
-            {content}
-          </Touchable>
-        ) : (
-          <View accessible>{content}</View>
+    return (
+      <>
+        {isFirstOfMonth && (
+          <SectionLabel label={formatMonth(event, now, timezone)} />
         )}
-      </CardSegment>
-    </>
-  );
-});
+        <CardSegment isFirst={isFirstOfMonth} isLast={isLastOfMonth}>
+          {tickets ? (
+            <Touchable
+              onPress={() =>
+                navigation.navigate('TicketDetail', {
+                  mode: 'game',
+                  eventId: event.id,
+                })
+              }>
+              {content}
+            </Touchable>
+          ) : (
+            <View accessible>{content}</View>
+          )}
+        </CardSegment>
+      </>
+    );
+  },
+);

@@ -86,11 +86,7 @@ interface PassCardProps {
 }
 
 /** White in both themes, so that a scanner reads it. */
-export const PassCard = memo(function PassCard({
-  pass,
-  width,
-  isActive,
-}: PassCardProps) {
+export const PassCard = memo(({pass, width, isActive}: PassCardProps) => {
   const {t} = useTranslation();
   const {ticket} = pass;
   const {event, school} = pass.group;
@@ -114,9 +110,14 @@ export const PassCard = memo(function PassCard({
           size={width - 24}
           isActive={isActive}
         />
-        <AppText weight="medium" color="muted" className="tracking-[1.5px]">
-          {formatTicketNumber(ticket.number)}
-        </AppText>
+        <View className="flex-row flex-wrap justify-center gap-x-3 px-5">
+          {ticket.kind === 'single' && (
+            <AppText weight="semibold">{ticket.typeName}</AppText>
+          )}
+          <AppText weight="medium" color="muted" className="tracking-[1.5px]">
+            {formatTicketNumber(ticket.number)}
+          </AppText>
+        </View>
       </View>
       <TearLine width={width} />
       <View className="grow gap-2.5 rounded-b-hero bg-surface px-5 pb-4 pt-1">

@@ -4,6 +4,7 @@ import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {AppText} from '../../../components/AppText';
 import {IconButton} from '../../../components/IconButton';
 import type {PassSelection} from '../../../domain/passes';
+import {useAnnouncement} from '../../../hooks/app/useAnnouncement';
 import {MOTION_DURATION_MS} from '../../../theme/layout';
 
 const MAX_DOT_COUNT = 9;
@@ -40,6 +41,11 @@ export function PassPager({
   onSelectIndex,
 }: PassPagerProps) {
   const {t} = useTranslation();
+  const positionLabel = t(`tickets.detail.position.${mode}`, {
+    position: activeIndex + 1,
+    total: passCount,
+  });
+  useAnnouncement(positionLabel);
   const dotCount = Math.min(passCount, MAX_DOT_COUNT);
   const centeredStart = activeIndex - Math.floor(dotCount / 2);
   const startIndex = Math.max(0, Math.min(centeredStart, passCount - dotCount));
@@ -62,15 +68,8 @@ export function PassPager({
             <Dot key={index} isActive={index === activeIndex} />
           ))}
         </View>
-        <AppText
-          aria-live="polite"
-          variant="caption"
-          color="white"
-          className="text-center">
-          {t(`tickets.detail.position.${mode}`, {
-            position: activeIndex + 1,
-            total: passCount,
-          })}
+        <AppText variant="caption" color="white" className="text-center">
+          {positionLabel}
         </AppText>
       </View>
       <IconButton

@@ -17,10 +17,7 @@ interface TicketRowProps {
   isLast: boolean;
 }
 
-export const TicketRow = memo(function TicketRow({
-  ticket,
-  isLast,
-}: TicketRowProps) {
+export const TicketRow = memo(({ticket, isLast}: TicketRowProps) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isValid = ticket.status === 'valid';
@@ -41,6 +38,11 @@ export const TicketRow = memo(function TicketRow({
             <AppText weight="medium" color={isValid ? 'foreground' : 'muted'}>
               {formatSeatOrLot(ticket)}
             </AppText>
+            {isValid && ticket.kind === 'single' && (
+              <AppText variant="caption" color="muted">
+                {ticket.typeName}
+              </AppText>
+            )}
             {!isValid && (
               <AppText variant="caption" weight="semibold" color="muted">
                 {getStatusLabel(ticket)}
