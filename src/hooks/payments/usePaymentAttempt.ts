@@ -86,7 +86,7 @@ export function usePaymentAttempt<Details, Result>(
    * Saves details, then sends body, which may hold a card and is never kept.
    * Does nothing while an earlier attempt may have charged. Never rejects.
    */
-  async function submit(details: Details, body: object): Promise<void> {
+  async function submitPayment(details: Details, body: object): Promise<void> {
     const current = queryClient.getQueryData(queryKey);
     if (isPending || (current && current.status !== 'failed')) {
       return;
@@ -111,7 +111,7 @@ export function usePaymentAttempt<Details, Result>(
   }
 
   /** Forgets an attempt whose outcome the user has seen; keeps any other. */
-  function dismiss(): void {
+  function dismissAttempt(): void {
     const status = queryClient.getQueryData(queryKey)?.status;
     if (status === 'succeeded' || status === 'failed') {
       queryClient.setQueryData(queryKey, null);
@@ -120,5 +120,10 @@ export function usePaymentAttempt<Details, Result>(
     }
   }
 
-  return {attempt, isLoaded: !isPending, submit, dismiss};
+  return {
+    attempt,
+    isLoaded: !isPending,
+    submit: submitPayment,
+    dismiss: dismissAttempt,
+  };
 }
