@@ -8,6 +8,7 @@ import {ImportError, type RowProblem} from './importError.js';
 import {countLineBreaks} from './textFile.js';
 
 const MAXIMUM_QUOTED_LENGTH = 60;
+const PLAIN_TEXT_PATTERN = /^[ -~]*$/;
 
 export type Row<Values> = Values & {line: number};
 
@@ -16,13 +17,19 @@ interface CsvRecord {
   line: number;
 }
 
-/** Returns undefined for an empty cell. */
-function cleanCell(cell = ''): string | undefined {
-  const text = cell
+/** Composes accents, and undoes the invisible characters of pasted text. */
+function normalizeText(text: string): string {
+  return text
     .normalize('NFC')
     .replace(/[\u200B\uFEFF]/g, '')
-    .replace(/[^\S\n]/g, ' ')
-    .trim();
+    .replace(/[^\S\n]/g, ' ');
+}
+
+/** Returns undefined for an empty cell. */
+function cleanCell(cell = ''): string | undefined {
+  const text = (
+    PLAIN_TEXT_PATTERN.test(cell) ? cell : normalizeText(cell)
+  ).trim();
   return text === '' ? undefined : text;
 }
 
@@ -53,11 +60,13 @@ async function* readRecords(
   let line = firstRowLine;
   try {
     for await (const fields of records) {
-      const content = fields.join('');
-      if (content.trim() !== '') {
+      if (fields.some(field => field.trim() !== '')) {
         yield {fields, line};
       }
-      line += 1 + countLineBreaks(content);
+      line += fields.reduce(
+        (count, field) => count + countLineBreaks(field),
+        1,
+      );
     }
   } catch (error) {
     if (!(error instanceof CsvError)) {

@@ -13,7 +13,7 @@ const ADMINISTRATIVE_UNIT_SECTOR = 0;
 /** Colleges separate their aliases as they please. */
 const ALIAS_SEPARATOR_PATTERN = /[|;,/„\n]| {2,}/;
 /** An EDGE row starts with the ids of a school and of its district. */
-const EDGE_ROW_PATTERN = /^"?\d{11,12}"? *\| *"?\d{6,7}\b/m;
+const EDGE_ROW_PATTERN = /^"?\d{11,12}"? *(?<delimiter>[|,;\t]) *"?\d{6,7}\b/m;
 
 const nameSchema = createDisplayTextSchema(200);
 const stateSchema = z
@@ -82,8 +82,7 @@ const edgeRowSchema = z
   }));
 
 /** The EDGE file has no header. */
-const EDGE_LAYOUT: Layout = {
-  delimiter: '|',
+const EDGE_LAYOUT: Omit<Layout, 'delimiter'> = {
   firstRowLine: 1,
   fieldCount: 23,
   indexByColumn: new Map([
@@ -102,8 +101,9 @@ export function readSchoolRows(
   text: string,
   problems: RowProblem[],
 ): AsyncGenerator<Row<SchoolValues>> {
-  if (EDGE_ROW_PATTERN.test(text)) {
-    return readRows(text, EDGE_LAYOUT, edgeRowSchema, problems);
+  const delimiter = EDGE_ROW_PATTERN.exec(text)?.groups?.delimiter;
+  if (delimiter !== undefined) {
+    return readRows(text, {...EDGE_LAYOUT, delimiter}, edgeRowSchema, problems);
   }
   const layout = findHeaderLayout(text, {
     required: Object.keys(ipedsFieldsSchema.shape),

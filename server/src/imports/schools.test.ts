@@ -105,6 +105,14 @@ describe('an EDGE file', () => {
     ]);
   });
 
+  it('reads a copy that was saved with tabs', async () => {
+    await importLines([
+      createEdgeRow('010000500870', 'Bethel').replaceAll('|', '\t'),
+    ]);
+
+    expect(await listStoredSchools()).toMatchObject([{name: 'Bethel'}]);
+  });
+
   it('refuses an id that lost its leading zero', async () => {
     const {errorOutput} = await importLines([
       createEdgeRow('10000500870', 'Bethel'),

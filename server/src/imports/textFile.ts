@@ -53,7 +53,7 @@ export async function readTextFile(
   if (undecodedIndex !== -1) {
     const line = countLineBreaks(text.slice(0, undecodedIndex)) + 1;
     throw new ImportError(
-      `line ${line}: Has a byte that is not ${encoding} text. Pass --encoding windows-1252 for Excel's "CSV", or --encoding utf-16 for its "Unicode Text". Save a workbook as CSV, and extract a ZIP archive, first.`,
+      `line ${line}: Has a NUL or a byte that is not ${encoding} text. Pass --encoding windows-1252 for Excel's "CSV", or --encoding utf-16 for its "Unicode Text". Save a workbook as CSV, and extract a ZIP archive, first.`,
     );
   }
   const lineCount = countLineBreaks(text.trimEnd()) + 1;
