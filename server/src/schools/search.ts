@@ -69,7 +69,7 @@ function listTiers(query: string): Tier[] {
 }
 
 /**
- * `scan` reads the next SCAN_LIMIT schools in result order and filters them,
+ * `scan` reads SCAN_LIMIT schools in result order and filters them,
  * which is fast when most schools match. `index` finds every match and sorts
  * them, which is fast when few do. The planner cannot choose between the two,
  * because matches cluster: no school near Maine matches "texas".
@@ -83,17 +83,17 @@ async function queryTier(
   const sortKey = origin
     ? 'sphere_position <-> get_sphere_position($4, $5)'
     : 'sort_name';
-  const remainingSchools = `
-    SELECT *, ${sortKey} AS sort_key FROM schools
-    WHERE ($2::text IS NULL OR (${sortKey}, id) > ($3, $2))`;
-  const matches =
+  const isAfterCursor = '($2::text IS NULL OR (sort_key, id) > ($3, $2))';
+  const schools = `(SELECT *, ${sortKey} AS sort_key FROM schools) AS schools`;
+  // The name index starts at the cursor, but the distance index always starts
+  // at the origin, so there the limit must count the schools before the cursor.
+  const candidates =
     strategy === 'scan'
-      ? `SELECT id, sort_key FROM (
-           ${remainingSchools}
-           ORDER BY sort_key FETCH FIRST ${SCAN_LIMIT} ROWS WITH TIES
-         ) AS scanned WHERE ${condition}`
-      : `SELECT id, sort_key FROM (${remainingSchools}) AS remaining
-         WHERE ${condition} OFFSET 0`;
+      ? `(SELECT * FROM ${schools} ${origin ? '' : `WHERE ${isAfterCursor}`}
+          ORDER BY sort_key FETCH FIRST ${SCAN_LIMIT} ROWS WITH TIES) AS scanned`
+      : schools;
+  const matches = `SELECT id, sort_key FROM ${candidates}
+                   WHERE ${condition} AND ${isAfterCursor} OFFSET 0`;
   const {rows} = await database.query<SchoolRow>(
     `SELECT ${SCHOOL_COLUMNS}, page.sort_key AS "sortKey"
      FROM (SELECT * FROM (${matches}) AS matches
