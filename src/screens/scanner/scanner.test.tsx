@@ -90,7 +90,7 @@ describe('setup', () => {
     await openSetup();
 
     expect(
-      screen.getByRole('button', {name: 'Choose your gate to start'}),
+      screen.getByRole('button', {name: 'Choose your gate'}),
     ).toBeDisabled();
   });
 

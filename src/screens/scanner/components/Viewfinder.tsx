@@ -16,7 +16,7 @@ export function Viewfinder() {
   const {t} = useTranslation();
   const colors = useColors();
   return (
-    <View className="flex-1 items-center justify-center gap-3.5 px-gutter py-3">
+    <View className="flex-1 items-center justify-center gap-3.5 overflow-hidden px-gutter py-3">
       <View aria-hidden className="h-[270px] w-[270px] shrink">
         <Svg
           width="100%"

@@ -1,0 +1,166 @@
+import {
+  alterSignature,
+  decodeQrCode,
+  expect,
+  queryDatabase,
+  test,
+} from './support';
+import {
+  dismissVerdict,
+  openScanner,
+  readNextVerdict,
+  scanForVerdict,
+} from './support/scanner';
+
+function getCounter(page, name) {
+  return page.getByRole('group', {name, exact: true});
+}
+
+function listScans(stack, scenario) {
+  return queryDatabase(
+    stack.databaseUrl,
+    'SELECT gate, result, flagged FROM scans WHERE event_id = $1 ORDER BY scanned_at',
+    [scenario.eventIds.nextGame],
+  );
+}
+
+test.beforeEach(async ({device, page, scenario}) => {
+  await page.clock.install();
+  await device.launch({email: scenario.emails.gate});
+  await openScanner(device);
+});
+
+test('acceptance 4: accepts a valid ticket once', async ({
+  device,
+  page,
+  scenario,
+}) => {
+  const {qrPayload} = scenario.tickets.seasonPass;
+
+  expect(await scanForVerdict(device, qrPayload)).toMatch(/^ACCEPT\. Season/);
+  await page.clock.fastForward(2000);
+
+  expect(await scanForVerdict(device, qrPayload)).toMatch(
+    /^REJECT\. Already used\. .+ at North gate$/,
+  );
+});
+
+test('acceptance 5: queues a wrong-event scan offline and uploads it on reconnect', async ({
+  device,
+  page,
+  scenario,
+  stack,
+}) => {
+  await device.setAirplaneMode(true);
+
+  expect(
+    await scanForVerdict(device, scenario.tickets.secondGamePass.qrPayload),
+  ).toMatch(/^REJECT\. Wrong event/);
+  await expect(getCounter(page, '1 Unsynced')).toBeVisible();
+  await device.setAirplaneMode(false);
+
+  await expect(getCounter(page, '0 Unsynced')).toBeVisible();
+  expect(await listScans(stack, scenario)).toEqual([
+    {gate: 'North', result: 'reject_wrong_event', flagged: false},
+  ]);
+});
+
+test('acceptance 6: rejects an altered signature', async ({
+  device,
+  scenario,
+}) => {
+  const alteredPayload = alterSignature(scenario.tickets.single.qrPayload);
+
+  expect(await scanForVerdict(device, alteredPayload)).toMatch(
+    /^REJECT\. Invalid ticket/,
+  );
+});
+
+test('admits the QR on the fan’s screen, which then turns to Used', async ({
+  createDevice,
+  device,
+  scenario,
+}) => {
+  const fan = await createDevice();
+  await fan.page.clock.install();
+  await fan.launch({email: scenario.emails.fan});
+  await fan.page.getByRole('button', {name: '3 tickets'}).click();
+  await expect.poll(() => decodeQrCode(fan.page)).not.toBeNull();
+
+  const verdict = await scanForVerdict(device, await decodeQrCode(fan.page));
+  await expect(getCounter(device.page, '0 Unsynced')).toBeVisible();
+  await fan.page.clock.fastForward(15_000);
+
+  expect(verdict).toMatch(/^ACCEPT/);
+  await expect(fan.page.getByText(/^Scanned .+ North gate$/)).toBeVisible();
+});
+
+test('rejects offline a ticket that another gate admitted earlier', async ({
+  createDevice,
+  device,
+  page,
+  scenario,
+}) => {
+  const {qrPayload} = scenario.tickets.single;
+  const admittedCounter = page.getByRole('group', {name: /Admitted$/});
+  const initialCount = await admittedCounter.textContent();
+  const southGate = await createDevice();
+  await southGate.launch({email: scenario.emails.staff});
+  await openScanner(southGate, 'South gate');
+
+  await scanForVerdict(southGate, qrPayload);
+  await expect(admittedCounter).not.toHaveText(initialCount);
+  await device.setAirplaneMode(true);
+
+  expect(await scanForVerdict(device, qrPayload)).toMatch(/at South gate$/);
+});
+
+test('flags the later of two offline admissions, which uploads first', async ({
+  createDevice,
+  device,
+  scenario,
+  stack,
+}) => {
+  const {qrPayload} = scenario.tickets.single;
+  const southGate = await createDevice();
+  await southGate.launch({email: scenario.emails.staff});
+  await openScanner(southGate, 'South gate');
+  await device.setAirplaneMode(true);
+  await southGate.setAirplaneMode(true);
+  await scanForVerdict(device, qrPayload);
+  // Ages the first scan far beyond any difference in upload latency.
+  await device.page.clock.fastForward('10:00');
+  await scanForVerdict(southGate, qrPayload);
+
+  await southGate.setAirplaneMode(false);
+  await expect(getCounter(southGate.page, '0 Unsynced')).toBeVisible();
+  await device.setAirplaneMode(false);
+
+  await expect
+    .poll(() => listScans(stack, scenario))
+    .toEqual([
+      {gate: 'North', result: 'accept', flagged: false},
+      {gate: 'South', result: 'accept', flagged: true},
+    ]);
+});
+
+test('admits by ticket number after a relaunch in airplane mode', async ({
+  device,
+  page,
+  scenario,
+}) => {
+  await device.relaunch({network: {isConnected: false}});
+  await openScanner(device);
+  await page.getByRole('button', {name: 'Enter ticket number'}).click();
+  await page
+    .getByRole('textbox', {name: 'Ticket number'})
+    .fill(scenario.tickets.tailgate.number);
+
+  const verdict = await readNextVerdict(device, () =>
+    page.getByRole('button', {name: 'Admit', exact: true}).click(),
+  );
+  await dismissVerdict(device);
+
+  expect(verdict).toMatch(/^ACCEPT\. Tailgate/);
+  await expect(getCounter(page, '1 Unsynced')).toBeVisible();
+});
