@@ -23,6 +23,10 @@ const GENERIC_AFFIX_PATTERN =
 
 /** Lower-case words without accents or punctuation; "A & M" becomes "am". */
 function splitIntoWords(text: string): string[] {
+  // Most names are plain words, to which none of the rules below applies.
+  if (/^[a-z0-9 ]*$/i.test(text) && !/ and /i.test(text)) {
+    return text.toLowerCase().match(/\w+/g) ?? [];
+  }
   return (
     text
       .normalize('NFKD')
@@ -61,30 +65,26 @@ export function createSearchTerms(school: {
   state: string;
 }): string {
   const {name, aliases = [], city, state} = school;
-  const names = [name, ...aliases].map(splitIntoWords);
-  const phrases = names.map(createPhrase).flatMap(phrase => {
-    const flagshipName = phrase.replace(FLAGSHIP_SUFFIX_PATTERN, '');
-    return [
-      phrase,
-      flagshipName,
-      flagshipName.replace(GENERIC_AFFIX_PATTERN, ''),
-    ];
-  });
-  const words = [
-    ...names.flat(),
-    ...splitIntoWords(`${city} ${state} ${STATE_NAMES[state] ?? ''}`),
-  ];
-  const synonyms = words.flatMap(
-    word =>
-      FULL_WORD_BY_ABBREVIATION.get(word) ??
-      ABBREVIATION_BY_FULL_WORD.get(word) ??
-      [],
+  // Loops, because flatMap is several times slower and this runs per imported row.
+  const terms = new Set(
+    splitIntoWords(`${city} ${state} ${STATE_NAMES[state] ?? ''}`),
   );
-  const terms = new Set([
-    ...phrases.map(phrase => NAME_MARKER + phrase),
-    ...words,
-    ...synonyms,
-  ]);
+  for (const text of [name, ...aliases]) {
+    const words = splitIntoWords(text);
+    const phrase = createPhrase(words);
+    const flagshipName = phrase.replace(FLAGSHIP_SUFFIX_PATTERN, '');
+    words.forEach(word => terms.add(word));
+    terms.add(NAME_MARKER + phrase);
+    terms.add(NAME_MARKER + flagshipName);
+    terms.add(NAME_MARKER + flagshipName.replace(GENERIC_AFFIX_PATTERN, ''));
+  }
+  for (const term of terms) {
+    terms.add(
+      FULL_WORD_BY_ABBREVIATION.get(term) ??
+        ABBREVIATION_BY_FULL_WORD.get(term) ??
+        term,
+    );
+  }
   return [...terms].map(quoteTerm).join(' ');
 }
 
