@@ -47,7 +47,7 @@ export function CartFooter({cart, isDisabled, onCheckOut}: CartFooterProps) {
         <View className="flex-1">
           <AppText weight="semibold">{ticketCount}</AppText>
           <AppText variant="caption" color="muted" numberOfLines={1}>
-            {describeContents(cart)}
+            {isDisabled ? t('boxOffice.cart.paused') : describeContents(cart)}
           </AppText>
         </View>
         <AppText variant="title">{total}</AppText>
