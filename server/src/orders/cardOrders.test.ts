@@ -1,6 +1,7 @@
 import {afterEach, beforeEach, describe, expect, it, vi} from 'vitest';
 import {TEST_CARD_NUMBERS} from '../../dev/fakeCardProcessor.js';
 import {MINUTE_MS} from '../clock.js';
+import {revokeRole} from '../roles/service.js';
 import {createBoxOfficeFixture} from '../testing/boxOffice.js';
 import {createUserFixture} from '../testing/fixtures.js';
 import {createTestContext} from '../testing/testContext.js';
@@ -168,6 +169,26 @@ it('refuses a card order without a card, and takes no capacity', async () => {
   await context.createClient(seller).post('/orders').send(order).expect(400);
 
   expect(await getSoldCount()).toBe(0);
+});
+
+it("reports a sale as completed when the seller's role is revoked during the charge", async () => {
+  const {seller, school, createCardOrder} =
+    await createBoxOfficeFixture(context);
+  vi.spyOn(cardProcessor, 'chargeCard').mockImplementation(async () => {
+    await revokeRole(context.pool, {
+      email: seller.email,
+      schoolId: school.id,
+      role: 'boxoffice',
+    });
+    return {status: 'succeeded', providerRef: 'reference'};
+  });
+
+  const response = await context
+    .createClient(seller)
+    .post('/orders')
+    .send(createCardOrder(succeeds));
+
+  expect(response.status).toBe(200);
 });
 
 describe('without a card processor', () => {

@@ -4,7 +4,7 @@ import type {Dependencies} from '../dependencies.js';
 import type {Payable} from '../payments/settlement.js';
 import {issueTickets} from '../tickets/issuing.js';
 import {releaseCapacity, type TicketQuantity} from '../ticketTypes/capacity.js';
-import {getTicketTypes} from '../ticketTypes/queries.js';
+import {getTicketTypes, type TicketType} from '../ticketTypes/queries.js';
 import {getOrder, setOrderStatus} from './queries.js';
 import {ticketEmailJob} from './ticketEmailJob.js';
 
@@ -19,11 +19,8 @@ export async function fulfillOrder(
   transaction: Transaction,
   dependencies: Dependencies,
   {id: orderId, userId, items}: PaidOrder,
+  typeById: Map<string, TicketType>,
 ): Promise<void> {
-  const typeById = await getTicketTypes(
-    transaction,
-    items.map(item => item.ticketTypeId),
-  );
   await issueTickets(
     transaction,
     dependencies,
@@ -44,8 +41,12 @@ export const orderPayable: Payable = {
 
   async complete(transaction, dependencies, orderId) {
     const {order, userId} = await getOrder(transaction, orderId);
+    const typeById = await getTicketTypes(
+      transaction,
+      order.items.map(item => item.ticketTypeId),
+    );
     await setOrderStatus(transaction, orderId, 'completed');
-    await fulfillOrder(transaction, dependencies, {...order, userId});
+    await fulfillOrder(transaction, dependencies, {...order, userId}, typeById);
   },
 
   async release(transaction, _dependencies, orderId) {

@@ -14,10 +14,10 @@ export interface PricedOrder {
 
 function priceItems(
   request: OrderRequest,
-  eventTypes: TicketType[],
+  typeById: Map<string, TicketType>,
 ): OrderItem[] {
   return sumQuantities(request.items).map(item => {
-    const type = eventTypes.find(({id}) => id === item.ticketTypeId);
+    const type = typeById.get(item.ticketTypeId);
     if (!type) {
       throw new ApiError(
         422,
@@ -29,12 +29,12 @@ function priceItems(
   });
 }
 
-/** Prices `request` from `eventTypes`, and checks its amounts against the total. */
+/** Prices `request` from its event's types, and checks its amounts against the total. */
 export function priceOrder(
   request: OrderRequest,
-  eventTypes: TicketType[],
+  typeById: Map<string, TicketType>,
 ): PricedOrder {
-  const items = priceItems(request, eventTypes);
+  const items = priceItems(request, typeById);
   const totalCents = parseInput(
     'totalCents',
     centsSchema,

@@ -1,11 +1,8 @@
 import {describe, expect, it} from 'vitest';
 import {HOUR_MS} from '../clock.js';
-import {createId} from '../ids.js';
-import {createBoxOfficeFixture} from '../testing/boxOffice.js';
+import {createSellerClients} from '../testing/boxOffice.js';
 import {
   createEventFixture,
-  createPurchaseFixture,
-  createSchoolFixture,
   createSeasonFixture,
   createTicketTypeFixture,
   createUserFixture,
@@ -15,25 +12,14 @@ import {saleSchema} from './schemas.js';
 
 const context = await createTestContext();
 
-async function openBoxOffice(options?) {
-  const office = await createBoxOfficeFixture(context, options);
-  const client = context.createClient(office.seller);
-  const sell = (overrides?) =>
-    client.post('/orders').send(office.createCashOrder(overrides));
-  return {...office, client, sell};
-}
-
-async function createOtherSchoolSeller() {
-  const school = await createSchoolFixture(context);
-  return context.createClient(
-    await createUserFixture(context, school, {roles: ['boxoffice']}),
-  );
-}
+const {openBoxOffice, createOtherSchoolSeller} = createSellerClients(context);
 
 describe('GET /events/:id/ticket-types', () => {
   it('lists prices and current sold counts', async () => {
-    const {client, event, type, sell} = await openBoxOffice({capacity: 10});
-    await sell();
+    const {client, event, type, postOrder} = await openBoxOffice({
+      capacity: 10,
+    });
+    await postOrder();
 
     const {body} = await client.get(`/events/${event.id}/ticket-types`);
 
@@ -76,13 +62,13 @@ describe('GET /events/:id/ticket-types', () => {
 
 describe('POST /orders for cash', () => {
   it('gives $15 change for $40 tendered on a $25 sale', async () => {
-    const {sell, event, type} = await openBoxOffice();
+    const {postOrder, event, type} = await openBoxOffice();
     const student = await createTicketTypeFixture(context, event, {
       name: 'Student',
       priceCents: 500,
     });
 
-    const response = await sell({
+    const response = await postOrder({
       items: [
         {ticketTypeId: type.id, quantity: 2},
         {ticketTypeId: student.id, quantity: 1},
@@ -98,16 +84,16 @@ describe('POST /orders for cash', () => {
   });
 
   it('answers with the published schema', async () => {
-    const {sell} = await openBoxOffice();
+    const {postOrder} = await openBoxOffice();
 
-    const {body} = await sell();
+    const {body} = await postOrder();
 
     expect(saleSchema.parse(body)).toEqual(body);
   });
 
   it('gives the tickets to an email that signs in later, whatever its case', async () => {
-    const {sell, school} = await openBoxOffice();
-    const sale = await sell({buyerEmail: ' Pat@Example.com '});
+    const {postOrder, school} = await openBoxOffice();
+    const sale = await postOrder({buyerEmail: ' Pat@Example.com '});
     const buyer = await createUserFixture(context, school, {
       email: 'pat@example.com',
     });
@@ -119,9 +105,9 @@ describe('POST /orders for cash', () => {
   });
 
   it('gives the tickets to an existing account', async () => {
-    const {sell, school} = await openBoxOffice();
+    const {postOrder, school} = await openBoxOffice();
     const buyer = await createUserFixture(context, school);
-    await sell({buyerEmail: buyer.email});
+    await postOrder({buyerEmail: buyer.email});
 
     const {body} = await context.createClient(buyer).get('/me/tickets');
 
@@ -129,10 +115,10 @@ describe('POST /orders for cash', () => {
   });
 
   it('adds up a type that is listed twice', async () => {
-    const {sell, type} = await openBoxOffice();
+    const {postOrder, type} = await openBoxOffice();
     const item = {ticketTypeId: type.id, quantity: 2};
 
-    const {body} = await sell({items: [item, item]});
+    const {body} = await postOrder({items: [item, item]});
 
     expect(body.order.items).toEqual([
       {...item, name: 'Adult', quantity: 4, unitPriceCents: 1000},
@@ -140,9 +126,9 @@ describe('POST /orders for cash', () => {
   });
 
   it('ignores prices in the request', async () => {
-    const {sell, type} = await openBoxOffice();
+    const {postOrder, type} = await openBoxOffice();
 
-    const {body} = await sell({
+    const {body} = await postOrder({
       totalCents: 1,
       items: [{ticketTypeId: type.id, quantity: 1, unitPriceCents: 1}],
     });
@@ -151,38 +137,40 @@ describe('POST /orders for cash', () => {
   });
 
   it('completes a free order with nothing tendered', async () => {
-    const {sell} = await openBoxOffice({priceCents: 0});
+    const {postOrder} = await openBoxOffice({priceCents: 0});
 
-    const {body} = await sell({tenderedCents: undefined});
+    const {body} = await postOrder({tenderedCents: undefined});
 
     expect(body.tickets).toHaveLength(1);
   });
 
   it('sells 50 tickets in one order', async () => {
-    const {sell, type} = await openBoxOffice();
+    const {postOrder, type} = await openBoxOffice();
 
-    const {body} = await sell({items: [{ticketTypeId: type.id, quantity: 50}]});
+    const {body} = await postOrder({
+      items: [{ticketTypeId: type.id, quantity: 50}],
+    });
 
     expect(new Set(body.tickets.map(ticket => ticket.number)).size).toBe(50);
   });
 
   it.each(['live', 'postponed'])('sells for a %s event', async status => {
-    const {sell, event} = await openBoxOffice();
+    const {postOrder, event} = await openBoxOffice();
     await context.pool.query('UPDATE events SET status = $2 WHERE id = $1', [
       event.id,
       status,
     ]);
 
-    expect((await sell()).status).toBe(200);
+    expect((await postOrder()).status).toBe(200);
   });
 });
 
 describe('POST /orders for a season ticket', () => {
   async function sellSeasonTicket(eventIndex: number, elapsedMs = 0) {
-    const {sell, school} = await openBoxOffice();
+    const {postOrder, school} = await openBoxOffice();
     const {events, ticketType} = await createSeasonFixture(context, school);
     context.clock.advance(elapsedMs);
-    const {body} = await sell({
+    const {body} = await postOrder({
       eventId: events[eventIndex].id,
       items: [{ticketTypeId: ticketType.id, quantity: 1}],
     });
@@ -236,10 +224,10 @@ describe('POST /orders refusals', () => {
   });
 
   it("refuses another event's type", async () => {
-    const {sell, school} = await openBoxOffice();
+    const {postOrder, school} = await openBoxOffice();
     const otherEvent = await createEventFixture(context, school);
 
-    const response = await sell({eventId: otherEvent.id});
+    const response = await postOrder({eventId: otherEvent.id});
 
     expect([response.status, response.body.code]).toEqual([
       422,
@@ -253,10 +241,10 @@ describe('POST /orders refusals', () => {
     {status: 'final'},
     {startsAt: '2027-10-15T09:00:00Z'},
   ])('refuses an event with %j', async overrides => {
-    const {sell, school} = await openBoxOffice();
+    const {postOrder, school} = await openBoxOffice();
     const event = await createEventFixture(context, school, overrides);
 
-    const response = await sell({eventId: event.id});
+    const response = await postOrder({eventId: event.id});
 
     expect([response.status, response.body.code]).toEqual([
       422,
@@ -267,9 +255,9 @@ describe('POST /orders refusals', () => {
   it.each([999, undefined])(
     'refuses tenderedCents %s for a total of 1000',
     async tenderedCents => {
-      const {sell} = await openBoxOffice();
+      const {postOrder} = await openBoxOffice();
 
-      const response = await sell({tenderedCents});
+      const response = await postOrder({tenderedCents});
 
       expect([response.status, response.body.code]).toEqual([
         422,
@@ -279,9 +267,9 @@ describe('POST /orders refusals', () => {
   );
 
   it('refuses a total that differs from the quoted one', async () => {
-    const {sell} = await openBoxOffice();
+    const {postOrder} = await openBoxOffice();
 
-    const response = await sell({expectedTotalCents: 800});
+    const response = await postOrder({expectedTotalCents: 800});
 
     expect(response.body).toMatchObject({
       code: 'price_changed',
@@ -290,9 +278,11 @@ describe('POST /orders refusals', () => {
   });
 
   it.each([0, -1, 1.5, 51, '1'])('refuses the quantity %j', async quantity => {
-    const {sell, type} = await openBoxOffice();
+    const {postOrder, type} = await openBoxOffice();
 
-    const response = await sell({items: [{ticketTypeId: type.id, quantity}]});
+    const response = await postOrder({
+      items: [{ticketTypeId: type.id, quantity}],
+    });
 
     expect(response.status).toBe(400);
   });
@@ -305,183 +295,18 @@ describe('POST /orders refusals', () => {
     {method: 'plan'},
     {tenderedCents: 2 ** 31},
   ])('refuses %j', async overrides => {
-    const {sell} = await openBoxOffice();
+    const {postOrder} = await openBoxOffice();
 
-    expect((await sell(overrides)).status).toBe(400);
+    expect((await postOrder(overrides)).status).toBe(400);
   });
 
   it('refuses a total that is too large to store', async () => {
-    const {sell, type} = await openBoxOffice({priceCents: 100_000_000});
+    const {postOrder, type} = await openBoxOffice({priceCents: 100_000_000});
 
-    const response = await sell({
+    const response = await postOrder({
       items: [{ticketTypeId: type.id, quantity: 50}],
     });
 
     expect(response.status).toBe(400);
-  });
-});
-
-describe('a repeated order id', () => {
-  it('returns the first sale', async () => {
-    const {client, createCashOrder} = await openBoxOffice();
-    const order = createCashOrder();
-    const first = await client.post('/orders').send(order);
-
-    const second = await client.post('/orders').send(order);
-
-    expect(second.body).toEqual(first.body);
-  });
-
-  it('sells once when the requests are concurrent', async () => {
-    const {client, createCashOrder, getSoldCount} = await openBoxOffice();
-    const order = createCashOrder();
-
-    const responses = await Promise.all(
-      [1, 2, 3].map(() => client.post('/orders').send(order)),
-    );
-
-    expect(responses.map(({status}) => status)).toEqual([200, 200, 200]);
-    expect(await getSoldCount()).toBe(1);
-  });
-
-  it('returns the first sale after the event has finished', async () => {
-    const {client, createCashOrder} = await openBoxOffice();
-    const order = createCashOrder();
-    await client.post('/orders').send(order);
-    context.clock.advance(48 * HOUR_MS);
-
-    const response = await client.post('/orders').send(order);
-
-    expect(response.status).toBe(200);
-  });
-
-  it('is refused with a different request', async () => {
-    const {sell} = await openBoxOffice();
-    const id = createId();
-    await sell({id});
-
-    const response = await sell({id});
-
-    expect([response.status, response.body.code]).toEqual([
-      409,
-      'idempotency_conflict',
-    ]);
-  });
-
-  it('is refused when an imported order has it', async () => {
-    const {sell, type} = await openBoxOffice();
-    const {orderId} = await createPurchaseFixture(context, type);
-
-    const response = await sell({id: orderId});
-
-    expect([response.status, response.body.code]).toEqual([
-      409,
-      'idempotency_conflict',
-    ]);
-  });
-});
-
-describe('GET /orders/:id', () => {
-  it('returns the sale', async () => {
-    const {client, sell} = await openBoxOffice();
-    const {body: sale} = await sell();
-
-    const {body} = await client.get(`/orders/${sale.order.id}`);
-
-    expect(body).toEqual(sale);
-  });
-
-  it('refuses a seller of another school', async () => {
-    const {sell} = await openBoxOffice();
-    const {body: sale} = await sell();
-    const client = await createOtherSchoolSeller();
-
-    expect((await client.get(`/orders/${sale.order.id}`)).status).toBe(403);
-  });
-
-  it('does not reveal an order of another channel', async () => {
-    const {client, type} = await openBoxOffice();
-    const {orderId} = await createPurchaseFixture(context, type);
-
-    expect((await client.get(`/orders/${orderId}`)).status).toBe(404);
-  });
-
-  it('has no email once the buyer has deleted the account', async () => {
-    const {client, sell, school} = await openBoxOffice();
-    const buyer = await createUserFixture(context, school);
-    const {body: sale} = await sell({buyerEmail: buyer.email});
-    await context.createClient(buyer).delete('/me');
-
-    const {body} = await client.get(`/orders/${sale.order.id}`);
-
-    expect(body.order.buyerEmail).toBeNull();
-  });
-});
-
-describe('POST /orders/:id/resolve', () => {
-  it('returns a sale that was recorded', async () => {
-    const {client, sell} = await openBoxOffice();
-    const {body: sale} = await sell();
-
-    const {body} = await client.post(`/orders/${sale.order.id}/resolve`);
-
-    expect(body).toEqual(sale);
-  });
-
-  it('reports a sale that never arrived', async () => {
-    const {client} = await openBoxOffice();
-
-    const response = await client.post(`/orders/${createId()}/resolve`);
-
-    expect([response.status, response.body.code]).toEqual([
-      404,
-      'payment_not_received',
-    ]);
-  });
-
-  it('makes the server refuse a sale that arrives afterwards', async () => {
-    const {client, sell} = await openBoxOffice();
-    const id = createId();
-    await client.post(`/orders/${id}/resolve`);
-
-    const response = await sell({id});
-
-    expect([response.status, response.body.code]).toEqual([
-      409,
-      'payment_closed',
-    ]);
-  });
-
-  it('agrees with a concurrent sale on whether it was made', async () => {
-    const {client, sell} = await openBoxOffice();
-    const ids = Array.from({length: 20}, createId);
-
-    const [sales, resolutions] = await Promise.all([
-      Promise.all(ids.map(id => sell({id}))),
-      Promise.all(ids.map(id => client.post(`/orders/${id}/resolve`))),
-    ]);
-
-    expect(resolutions.map(({ok}) => ok)).toEqual(sales.map(({ok}) => ok));
-  });
-
-  it('refuses a user without the boxoffice role', async () => {
-    const {school} = await openBoxOffice();
-    const client = context.createClient(
-      await createUserFixture(context, school),
-    );
-
-    expect((await client.post(`/orders/${createId()}/resolve`)).status).toBe(
-      403,
-    );
-  });
-
-  it('refuses a seller of another school', async () => {
-    const {sell} = await openBoxOffice();
-    const {body: sale} = await sell();
-    const client = await createOtherSchoolSeller();
-
-    expect((await client.post(`/orders/${sale.order.id}/resolve`)).status).toBe(
-      403,
-    );
   });
 });

@@ -7,7 +7,12 @@ import {requireEventRole, requireSchoolRole} from '../roles/service.js';
 import {listEventTicketTypes} from '../ticketTypes/queries.js';
 import {getOrder} from './queries.js';
 import {getSale} from './sales.js';
-import {orderRequestSchema, saleSchema, ticketTypeSchema} from './schemas.js';
+import {
+  orderRequestSchema,
+  saleSchema,
+  ticketTypeSchema,
+  type Order,
+} from './schemas.js';
 import {closeUnknownOrder, placeOrder} from './service.js';
 
 const orderParamsSchema = z.object({id: clientIdSchema});
@@ -24,14 +29,17 @@ const saleErrors = {
   402: '`card_declined`, with `declineMessage`. No tickets were issued.',
 };
 
-async function getSaleResponse(
-  dependencies: Dependencies,
+async function getSellerOrder(
+  {pool}: Dependencies,
   staffUserId: string,
   orderId: string,
-) {
-  const {pool} = dependencies;
+): Promise<Order> {
   const {order, schoolId} = await getOrder(pool, orderId);
   await requireSchoolRole(pool, staffUserId, schoolId, 'boxoffice');
+  return order;
+}
+
+async function getSaleResponse(dependencies: Dependencies, order: Order) {
   if (order.status === 'declined') {
     throw createDeclineError(order.declineMessage);
   }
@@ -96,7 +104,8 @@ export const orderRoutes: Route[] = [
         event,
         staffUserId: userId,
       });
-      return getSaleResponse(dependencies, userId, body.id);
+      const {order} = await getOrder(dependencies.pool, body.id);
+      return getSaleResponse(dependencies, order);
     },
   }),
 
@@ -112,8 +121,10 @@ export const orderRoutes: Route[] = [
       ...saleErrors,
       404: '`not_found`: no box-office order has `id` so far.',
     },
-    handler: ({session, params}, dependencies) =>
-      getSaleResponse(dependencies, session.userId, params.id),
+    async handler({session: {userId}, params}, dependencies) {
+      const order = await getSellerOrder(dependencies, userId, params.id);
+      return getSaleResponse(dependencies, order);
+    },
   }),
 
   defineRoute({
@@ -130,7 +141,8 @@ export const orderRoutes: Route[] = [
     },
     async handler({session: {userId}, params}, dependencies) {
       await closeUnknownOrder(dependencies, userId, params.id);
-      return getSaleResponse(dependencies, userId, params.id);
+      const order = await getSellerOrder(dependencies, userId, params.id);
+      return getSaleResponse(dependencies, order);
     },
   }),
 ];

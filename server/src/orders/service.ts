@@ -53,7 +53,8 @@ async function reserveOrder(
     );
   }
   const eventTypes = await listEventTicketTypes(transaction, event);
-  const pricedOrder = priceOrder(request, eventTypes);
+  const typeById = new Map(eventTypes.map(type => [type.id, type]));
+  const pricedOrder = priceOrder(request, typeById);
   const chargeCents = request.method === 'card' ? pricedOrder.totalCents : 0;
   const order: NewOrder = {
     ...pricedOrder,
@@ -70,7 +71,7 @@ async function reserveOrder(
 
   await insertOrder(transaction, order);
   if (order.status === 'completed') {
-    await fulfillOrder(transaction, dependencies, order);
+    await fulfillOrder(transaction, dependencies, order, typeById);
   }
   // Last, because other sales of these types wait from here until the commit.
   await reserveCapacity(transaction, order.items);

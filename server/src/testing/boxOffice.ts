@@ -1,3 +1,4 @@
+import type supertest from 'supertest';
 import {createId} from '../ids.js';
 import type {OrderRequest} from '../orders/schemas.js';
 import {getTicketTypes} from '../ticketTypes/queries.js';
@@ -74,5 +75,27 @@ export async function createBoxOfficeFixture(
     createCardOrder,
     getSoldCount,
     countRows,
+  };
+}
+
+interface ClientContext extends FixtureContext {
+  createClient(user: {token: string}): supertest.Agent;
+}
+
+/** Box-office fixtures that come with a signed-in HTTP client. */
+export function createSellerClients(context: ClientContext) {
+  return {
+    async openBoxOffice(options?: {capacity?: number; priceCents?: number}) {
+      const office = await createBoxOfficeFixture(context, options);
+      const client = context.createClient(office.seller);
+      const postOrder = (overrides?: Partial<OrderRequest>) =>
+        client.post('/orders').send(office.createCashOrder(overrides));
+      return {...office, client, postOrder};
+    },
+
+    async createOtherSchoolSeller() {
+      const {seller} = await createBoxOfficeFixture(context);
+      return context.createClient(seller);
+    },
   };
 }
