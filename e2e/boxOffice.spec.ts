@@ -1,4 +1,11 @@
-import {decodeQrCode, expect, test, TEST_CARDS, type Scenario} from './support';
+import {
+  decodeQrCode,
+  expect,
+  test,
+  TEST_CARDS,
+  type Device,
+  type Scenario,
+} from './support';
 import {
   addTickets,
   confirmCash,
@@ -23,6 +30,24 @@ async function getBuyerTickets(devApi: DevApi, scenario: Scenario) {
   const email = getBuyerEmail(scenario);
   await devApi.createSession(email, scenario.school.id);
   return (await devApi.getTicketWallet(email)).tickets;
+}
+
+/** Takes $20 for a $10 ticket, gets no answer, and reopens the box office. */
+async function loseSaleAndRestart(
+  device: Device,
+  scenario: Scenario,
+  lostMessage: 'request' | 'response',
+) {
+  const {page} = device;
+  await addTickets(page, ['Adult']);
+  await startCheckout(page, getBuyerEmail(scenario));
+  const restoreNetwork = await interruptSale(page, lostMessage);
+  await confirmCash(page, '$20');
+  await expect(page.getByLabel('Hold the cash $20.00')).toBeVisible();
+  await device.quit();
+  await restoreNetwork();
+  await device.relaunch();
+  await openBoxOffice(page);
 }
 
 test.beforeEach(({device, scenario}) => launchIntoCart(device, scenario));
@@ -153,16 +178,7 @@ test('a cash sale whose response is lost completes once after a restart', async 
   scenario,
   devApi,
 }) => {
-  await addTickets(page, ['Adult']);
-  await startCheckout(page, getBuyerEmail(scenario));
-  const restoreNetwork = await interruptSale(page, 'response');
-  await confirmCash(page, '$20');
-  await expect(page.getByLabel('Hold the cash $20.00')).toBeVisible();
-
-  await device.quit();
-  await restoreNetwork();
-  await device.relaunch();
-  await openBoxOffice(page);
+  await loseSaleAndRestart(device, scenario, 'response');
 
   await expect(page.getByLabel('Change due $10.00')).toBeVisible();
   expect(await getBuyerTickets(devApi, scenario)).toHaveLength(1);
@@ -174,15 +190,7 @@ test('a cash sale whose request is lost can be made again after a restart', asyn
   scenario,
   devApi,
 }) => {
-  await addTickets(page, ['Adult']);
-  await startCheckout(page, getBuyerEmail(scenario));
-  const restoreNetwork = await interruptSale(page, 'request');
-  await confirmCash(page, '$20');
-  await waitForHeading(page, 'Checking this sale');
-  await device.quit();
-  await restoreNetwork();
-  await device.relaunch();
-  await openBoxOffice(page);
+  await loseSaleAndRestart(device, scenario, 'request');
   await expect(page.getByLabel('Hand back $20.00')).toBeVisible();
 
   await pressButton(page, 'Try again');
