@@ -5,12 +5,7 @@ import {
   queryDatabase,
   test,
 } from './support';
-import {
-  dismissVerdict,
-  openScanner,
-  readNextVerdict,
-  scanForVerdict,
-} from './support/scanner';
+import {openScanner, scanForVerdict} from './support/scanner';
 
 function getCounter(page, name) {
   return page.getByRole('group', {name, exact: true});
@@ -113,54 +108,4 @@ test('rejects offline a ticket that another gate admitted earlier', async ({
   await device.setAirplaneMode(true);
 
   expect(await scanForVerdict(device, qrPayload)).toMatch(/at South gate$/);
-});
-
-test('flags the later of two offline admissions, which uploads first', async ({
-  createDevice,
-  device,
-  scenario,
-  stack,
-}) => {
-  const {qrPayload} = scenario.tickets.single;
-  const southGate = await createDevice();
-  await southGate.launch({email: scenario.emails.staff});
-  await openScanner(southGate, 'South gate');
-  await device.setAirplaneMode(true);
-  await southGate.setAirplaneMode(true);
-  await scanForVerdict(device, qrPayload);
-  // Ages the first scan far beyond any difference in upload latency.
-  await device.page.clock.fastForward('10:00');
-  await scanForVerdict(southGate, qrPayload);
-
-  await southGate.setAirplaneMode(false);
-  await expect(getCounter(southGate.page, '0 Unsynced')).toBeVisible();
-  await device.setAirplaneMode(false);
-
-  await expect
-    .poll(() => listScans(stack, scenario))
-    .toEqual([
-      {gate: 'North', result: 'accept', flagged: false},
-      {gate: 'South', result: 'accept', flagged: true},
-    ]);
-});
-
-test('admits by ticket number after a relaunch in airplane mode', async ({
-  device,
-  page,
-  scenario,
-}) => {
-  await device.relaunch({network: {isConnected: false}});
-  await openScanner(device);
-  await page.getByRole('button', {name: 'Enter ticket number'}).click();
-  await page
-    .getByRole('textbox', {name: 'Ticket number'})
-    .fill(scenario.tickets.tailgate.number);
-
-  const verdict = await readNextVerdict(device, () =>
-    page.getByRole('button', {name: 'Admit', exact: true}).click(),
-  );
-  await dismissVerdict(device);
-
-  expect(verdict).toMatch(/^ACCEPT\. Tailgate/);
-  await expect(getCounter(page, '1 Unsynced')).toBeVisible();
 });

@@ -30,6 +30,14 @@ async function createTicketType(devApi, scenario, ticketType) {
   return data.id;
 }
 
+function revokeGateRole(stack, scenario) {
+  return queryDatabase(
+    stack.databaseUrl,
+    'DELETE FROM staff_roles WHERE user_id = $1',
+    [scenario.logins.gate.user.id],
+  );
+}
+
 test('setup', async ({capture, device, page, scenario}) => {
   await device.launch({
     email: scenario.emails.gate,
@@ -44,7 +52,15 @@ test('setup', async ({capture, device, page, scenario}) => {
   await expect(page.getByText('Couldn’t load the games')).toBeVisible();
   await capture('scanner-setup-error');
 
+  await page.route('**/api/events?*', route =>
+    route.fulfill({json: {events: []}}),
+  );
   await device.setAirplaneMode(false);
+  await expect(page.getByText('No home games to scan')).toBeVisible();
+  await capture('scanner-setup-empty');
+
+  await page.unrouteAll();
+  await page.getByRole('button', {name: 'Check again'}).click();
   await expect(page.getByRole('radio', {name: 'North gate'})).toBeVisible();
   await capture('scanner-setup');
 
@@ -61,16 +77,6 @@ test('setup', async ({capture, device, page, scenario}) => {
   await startScanning(device);
   await expect(page.getByText('This game isn’t downloaded')).toBeVisible();
   await capture('scanner-not-downloaded');
-});
-
-test('setup without games', async ({capture, device, page, scenario}) => {
-  await page.route('**/api/events?*', route =>
-    route.fulfill({json: {events: []}}),
-  );
-  await device.launch({email: scenario.emails.gate});
-  await openScannerSetup(device);
-  await expect(page.getByText('No home games to scan')).toBeVisible();
-  await capture('scanner-setup-empty');
 });
 
 test('download', async ({capture, devApi, device, page, scenario, stack}) => {
@@ -101,11 +107,7 @@ test('download', async ({capture, devApi, device, page, scenario, stack}) => {
   await expect(page.getByText('Couldn’t save the ticket list')).toBeVisible();
   await capture('scanner-download-storage-full');
 
-  await queryDatabase(
-    stack.databaseUrl,
-    'DELETE FROM staff_roles WHERE user_id = $1',
-    [scenario.logins.gate.user.id],
-  );
+  await revokeGateRole(stack, scenario);
   await expect(page.getByText('Not allowed', {exact: true})).toBeVisible();
   await capture('scanner-not-allowed');
 });
@@ -175,7 +177,7 @@ test('rejecting', async ({capture, device, scenario}) => {
   await capture('scanner-not-saved');
 });
 
-test('without a camera', async ({capture, device, page, scenario}) => {
+test('without a camera', async ({capture, device, page, scenario, stack}) => {
   await device.launch({
     email: scenario.emails.gate,
     cameraPermission: {status: 'denied'},
@@ -183,6 +185,24 @@ test('without a camera', async ({capture, device, page, scenario}) => {
   await openScanner(device);
   await expect(page.getByText('Camera access is off')).toBeVisible();
   await capture('scanner-camera-denied');
+
+  await page.getByRole('button', {name: 'Enter ticket number'}).click();
+  const numberField = page.getByRole('textbox', {name: 'Ticket number'});
+  await expect(numberField).toBeVisible();
+  await capture('scanner-lookup');
+
+  for (const [stateName, ticketNumber, text] of [
+    ['scanner-lookup-not-found', scenario.tickets.used.number, /No ticket for/],
+    ['scanner-lookup-used', scenario.tickets.crowdUsed.number, /Already used/],
+    ['scanner-lookup-valid', scenario.tickets.seasonPass.number, /^Valid$/],
+  ]) {
+    await numberField.fill(ticketNumber);
+    await expect(page.getByText(text)).toBeVisible();
+    await capture(stateName);
+  }
+  await page.getByRole('button', {name: 'Admit', exact: true}).click();
+  await expect(page.getByText(/^Last: Season/)).toBeVisible();
+  await dismissVerdict(device);
 
   await device.runOnFakes(({camera}) => {
     camera.permission.setStatus('granted');
@@ -192,23 +212,8 @@ test('without a camera', async ({capture, device, page, scenario}) => {
   await device.setInBackground(false);
   await expect(page.getByText('The camera isn’t working')).toBeVisible();
   await capture('scanner-camera-failed');
-});
 
-test('manual lookup', async ({capture, device, page, scenario}) => {
-  await device.launch({email: scenario.emails.gate});
-  await openScanner(device);
-  await page.getByRole('button', {name: 'Enter ticket number'}).click();
-  const numberField = page.getByRole('textbox', {name: 'Ticket number'});
-  await expect(numberField).toBeVisible();
-  await capture('scanner-lookup');
-
-  for (const [stateName, ticketNumber, text] of [
-    ['scanner-lookup-valid', scenario.tickets.seasonPass.number, /^Valid$/],
-    ['scanner-lookup-used', scenario.tickets.crowdUsed.number, /Already used/],
-    ['scanner-lookup-not-found', scenario.tickets.used.number, /No ticket for/],
-  ]) {
-    await numberField.fill(ticketNumber);
-    await expect(page.getByText(text)).toBeVisible();
-    await capture(stateName);
-  }
+  await revokeGateRole(stack, scenario);
+  await expect(page.getByText('Not allowed', {exact: true})).toBeVisible();
+  await capture('scanner-role-revoked');
 });

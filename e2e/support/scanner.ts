@@ -39,12 +39,12 @@ export async function dismissVerdict({page}: Device): Promise<void> {
 }
 
 /**
- * Runs action and returns the accessible name of the verdict that follows. It
+ * Scans text and returns the accessible name of the verdict that follows. It
  * is read inside the page, because an ACCEPT is shown too briefly to poll for.
  */
-export async function readNextVerdict(
+export async function scanForVerdict(
   device: Device,
-  action: () => Promise<unknown>,
+  text: string,
 ): Promise<string> {
   await dismissVerdict(device);
   const observation = await device.page.evaluateHandle(
@@ -63,10 +63,6 @@ export async function readNextVerdict(
     }),
     VERDICT_NAME,
   );
-  await action();
+  await device.scanCode(text);
   return observation.evaluate(({name}) => name);
-}
-
-export function scanForVerdict(device: Device, text: string): Promise<string> {
-  return readNextVerdict(device, () => device.scanCode(text));
 }
