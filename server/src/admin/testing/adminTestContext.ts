@@ -7,5 +7,10 @@ export async function createAdminTestContext() {
   const context = await createTestContext();
   const admin = createAdminClient(context.settings.DATABASE_URL, context.clock);
   afterAll(admin.close);
-  return {context, admin};
+  const listSchoolRows = (
+    group: string,
+    school: {id: string},
+    ...options: string[]
+  ) => admin.listRows(group, 'list', '--school', school.id, ...options);
+  return {context, admin, listSchoolRows};
 }
