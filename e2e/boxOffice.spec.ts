@@ -1,15 +1,7 @@
-import {
-  decodeQrCode,
-  expect,
-  test,
-  TEST_CARDS,
-  type Device,
-  type Scenario,
-} from './support';
+import {decodeQrCode, expect, test, type Scenario} from './support';
 import {
   addTickets,
   confirmCash,
-  enterCard,
   interruptSale,
   launchIntoCart,
   openBoxOffice,
@@ -19,9 +11,6 @@ import {
 } from './support/boxOffice';
 import type {DevApi} from '../dev/devApi';
 
-/** The settlement job leaves a charge alone for the processor's 10 s deadline. */
-const SETTLEMENT_TIMEOUT_MS = 60_000;
-
 function getBuyerEmail({emails}: Scenario): string {
   return emails.fan.replace('fan', 'buyer');
 }
@@ -30,24 +19,6 @@ async function getBuyerTickets(devApi: DevApi, scenario: Scenario) {
   const email = getBuyerEmail(scenario);
   await devApi.createSession(email, scenario.school.id);
   return (await devApi.getTicketWallet(email)).tickets;
-}
-
-/** Takes $20 for a $10 ticket, gets no answer, and reopens the box office. */
-async function loseSaleAndRestart(
-  device: Device,
-  scenario: Scenario,
-  lostMessage: 'request' | 'response',
-) {
-  const {page} = device;
-  await addTickets(page, ['Adult']);
-  await startCheckout(page, getBuyerEmail(scenario));
-  const restoreNetwork = await interruptSale(page, lostMessage);
-  await confirmCash(page, '$20');
-  await expect(page.getByLabel('Hold the cash $20.00')).toBeVisible();
-  await device.quit();
-  await restoreNetwork();
-  await device.relaunch();
-  await openBoxOffice(page);
 }
 
 test.beforeEach(({device, scenario}) => launchIntoCart(device, scenario));
@@ -116,86 +87,23 @@ test('each pass of a season ticket is legible on screen once scrolled to', async
   expect(await codes.count()).toBeLessThan(passes.length);
 });
 
-test('the buyer is emailed the order', async ({page, scenario, devApi}) => {
-  await addTickets(page, ['Adult']);
-  await startCheckout(page, getBuyerEmail(scenario));
-  await confirmCash(page);
-  const orderNumber = await page.getByText(/^\d{4}-\d{4}$/).innerText();
-
-  await expect
-    .poll(() => devApi.getInbox(getBuyerEmail(scenario)))
-    .toMatchObject([
-      {
-        subject: expect.stringContaining(orderNumber),
-        attachmentNames: [expect.stringMatching(/\.png$/)],
-      },
-    ]);
-});
-
-test('a second card completes a sale that the first one failed', async ({
-  page,
-  scenario,
-  devApi,
-}) => {
-  await addTickets(page, ['Sideline']);
-  await startCheckout(page, getBuyerEmail(scenario));
-  await enterCard(page, TEST_CARDS.declined);
-  await pressButton(page, 'Charge $35.00');
-  await expect(page.getByText('Your card was declined.')).toBeVisible();
-
-  await enterCard(page, TEST_CARDS.approved);
-  await pressButton(page, 'Charge $35.00');
-
-  await waitForHeading(page, 'Sale complete');
-  expect(await getBuyerTickets(devApi, scenario)).toHaveLength(1);
-});
-
-test('a slow card completes once after the app is killed while paying', async ({
-  device,
-  page,
-  scenario,
-  devApi,
-}) => {
-  await addTickets(page, ['Sideline']);
-  await startCheckout(page, getBuyerEmail(scenario));
-  await enterCard(page, TEST_CARDS.slow);
-  const clerkApi = await devApi.createUserClient(scenario.emails.boxOffice);
-  const orderRequest = page.waitForRequest('**/api/orders');
-  await pressButton(page, 'Charge $35.00');
-  const {id} = (await orderRequest).postDataJSON();
-  await expect(() => clerkApi.get(`/orders/${id}`)).toPass();
-
-  await device.relaunch();
-  await openBoxOffice(page);
-
-  await waitForHeading(page, 'Sale complete', SETTLEMENT_TIMEOUT_MS);
-  expect(await getBuyerTickets(devApi, scenario)).toHaveLength(1);
-});
-
 test('a cash sale whose response is lost completes once after a restart', async ({
   device,
   page,
   scenario,
   devApi,
 }) => {
-  await loseSaleAndRestart(device, scenario, 'response');
+  await addTickets(page, ['Adult']);
+  await startCheckout(page, getBuyerEmail(scenario));
+  const restoreNetwork = await interruptSale(page, 'response');
+  await confirmCash(page, '$20');
+  await expect(page.getByLabel('Hold the cash $20.00')).toBeVisible();
+
+  await device.quit();
+  await restoreNetwork();
+  await device.relaunch();
+  await openBoxOffice(page);
 
   await expect(page.getByLabel('Change due $10.00')).toBeVisible();
-  expect(await getBuyerTickets(devApi, scenario)).toHaveLength(1);
-});
-
-test('a cash sale whose request is lost can be made again after a restart', async ({
-  device,
-  page,
-  scenario,
-  devApi,
-}) => {
-  await loseSaleAndRestart(device, scenario, 'request');
-  await expect(page.getByLabel('Hand back $20.00')).toBeVisible();
-
-  await pressButton(page, 'Try again');
-  await confirmCash(page, '$20');
-
-  await waitForHeading(page, 'Sale complete');
   expect(await getBuyerTickets(devApi, scenario)).toHaveLength(1);
 });

@@ -1,3 +1,4 @@
+import type {Page} from '@playwright/test';
 import {expect, test, TEST_CARDS} from '../support';
 import {
   addTickets,
@@ -13,12 +14,30 @@ import {
 
 const BUYER_EMAIL = 'buyer@example.com';
 const FAMILY_CART = ['Adult', 'Adult', 'Student'];
+const EVENTS_PATH = '**/api/events?*';
+const TICKET_TYPES_PATH = '**/api/events/*/ticket-types';
 const SERVER_ERROR = {
   status: 503,
   json: {code: 'service_unavailable', message: 'The database is unavailable'},
 };
 
-test('box office: cash sale', async ({device, page, scenario, capture}) => {
+/** Holds matching requests until the returned function makes them all fail. */
+async function holdRequests(page: Page, path: string): Promise<() => void> {
+  let release = () => {};
+  const released = new Promise<void>(resolve => (release = resolve));
+  await page.route(path, route =>
+    released.then(() => route.fulfill(SERVER_ERROR)),
+  );
+  return release;
+}
+
+test('box office: completed sales', async ({
+  device,
+  page,
+  scenario,
+  devApi,
+  capture,
+}) => {
   await device.launch({email: scenario.emails.boxOffice});
   await openBoxOffice(page);
   await waitForHeading(page, 'Pick a game');
@@ -48,10 +67,9 @@ test('box office: cash sale', async ({device, page, scenario, capture}) => {
   await pressButton(page, 'Show tickets');
   await waitForHeading(page, '1 of 3');
   await capture('box-office-tickets');
-});
 
-test('box office: card sale', async ({device, page, scenario, capture}) => {
-  await launchIntoCart(device, scenario);
+  await pressButton(page, 'Back');
+  await pressButton(page, 'New sale');
   await addTickets(page, ['Football season', 'Tailgate, Lot C']);
   await startCheckout(page, BUYER_EMAIL);
   await enterCard(page, TEST_CARDS.declined);
@@ -65,26 +83,7 @@ test('box office: card sale', async ({device, page, scenario, capture}) => {
   await pressButton(page, 'Charge $320.00');
   await waitForHeading(page, 'Sale complete');
   await capture('box-office-complete-card');
-});
 
-test('box office: sold out', async ({device, page, scenario, capture}) => {
-  await launchIntoCart(device, scenario);
-  await addTickets(page, ['Sideline', 'Sideline']);
-  await capture('box-office-cart-too-many');
-
-  await startCheckout(page, BUYER_EMAIL);
-  await confirmCash(page);
-  await expect(page.getByText('Sideline: only 1 left.')).toBeVisible();
-  await capture('box-office-checkout-sold-out');
-});
-
-test('box office: free order', async ({
-  device,
-  page,
-  scenario,
-  devApi,
-  capture,
-}) => {
   const name = 'Child under 6, with a paying adult (no reserved seat)';
   await devApi.client.post('/dev/ticket-types', {
     eventId: scenario.eventIds.nextGame,
@@ -93,7 +92,7 @@ test('box office: free order', async ({
     priceCents: 0,
     capacity: 12_000,
   });
-  await launchIntoCart(device, scenario);
+  await pressButton(page, 'New sale');
   await addTickets(page, [name]);
   await capture('box-office-cart-free');
 
@@ -102,7 +101,12 @@ test('box office: free order', async ({
   await capture('box-office-checkout-free');
 });
 
-test('box office: lost sale', async ({device, page, scenario, capture}) => {
+test('box office: interrupted sales', async ({
+  device,
+  page,
+  scenario,
+  capture,
+}) => {
   await launchIntoCart(device, scenario);
   await addTickets(page, FAMILY_CART);
   await startCheckout(page, BUYER_EMAIL);
@@ -118,12 +122,27 @@ test('box office: lost sale', async ({device, page, scenario, capture}) => {
   await device.setAirplaneMode(false);
   await waitForHeading(page, 'Sale didn’t go through');
   await capture('box-office-failed');
-});
 
-test('box office: offline', async ({device, page, scenario, capture}) => {
-  await launchIntoCart(device, scenario);
-  await addTickets(page, FAMILY_CART);
+  await pressButton(page, 'Cancel sale');
+  await addTickets(page, ['Sideline', 'Sideline']);
+  await capture('box-office-cart-too-many');
+
   await startCheckout(page, BUYER_EMAIL);
+  await confirmCash(page);
+  await expect(page.getByText('Sideline: only 1 left.')).toBeVisible();
+  await capture('box-office-checkout-sold-out');
+
+  await pressButton(page, 'Edit cart');
+  await pressButton(page, 'Remove Sideline');
+  await page.route(TICKET_TYPES_PATH, route => route.fulfill(SERVER_ERROR));
+  await device.setInBackground(true);
+  await device.setInBackground(false);
+  await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
+  await capture('box-office-cart-paused');
+
+  await page.unrouteAll();
+  await pressButton(page, 'Retry');
+  await pressButton(page, 'Check out');
   await device.setAirplaneMode(true);
   await expect(page.getByRole('button', {name: /^Confirm/})).toBeDisabled();
   await capture('box-office-checkout-offline');
@@ -137,66 +156,42 @@ test('box office: offline', async ({device, page, scenario, capture}) => {
   await capture('box-office-events-offline');
 });
 
-test('box office: no events', async ({device, page, scenario, capture}) => {
-  await page.route('**/api/events?*', () => undefined);
+test('box office: nothing to sell', async ({
+  device,
+  page,
+  scenario,
+  capture,
+}) => {
+  const failEvents = await holdRequests(page, EVENTS_PATH);
+  const failTicketTypes = await holdRequests(page, TICKET_TYPES_PATH);
   await device.launch({email: scenario.emails.boxOffice});
   await openBoxOffice(page);
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capture('box-office-events-loading');
 
-  await page.route('**/api/events?*', route => route.fulfill(SERVER_ERROR));
-  await device.relaunch();
-  await openBoxOffice(page);
+  failEvents();
   await waitForHeading(page, 'Couldn’t load the games');
   await capture('box-office-events-error');
 
-  await page.route('**/api/events?*', route =>
-    route.fulfill({json: {events: []}}),
-  );
+  await page.route(EVENTS_PATH, route => route.fulfill({json: {events: []}}));
   await pressButton(page, 'Retry');
   await waitForHeading(page, 'No games on sale');
   await capture('box-office-events-empty');
-});
 
-test('box office: no ticket types', async ({
-  device,
-  page,
-  scenario,
-  capture,
-}) => {
-  const path = '**/api/events/*/ticket-types';
-  await page.route(path, () => undefined);
-  await device.launch({email: scenario.emails.boxOffice});
-  await openBoxOffice(page);
+  await page.unroute(EVENTS_PATH);
+  await pressButton(page, 'Refresh');
   await pressButton(page, /vs Lakeview Tech/);
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capture('box-office-cart-loading');
 
-  await page.route(path, route => route.fulfill(SERVER_ERROR));
-  await pressButton(page, 'Back');
-  await pressButton(page, /vs South Plains/);
+  failTicketTypes();
   await waitForHeading(page, 'Couldn’t load the tickets');
   await capture('box-office-cart-error');
 
-  await page.route(path, route => route.fulfill({json: {ticketTypes: []}}));
+  await page.route(TICKET_TYPES_PATH, route =>
+    route.fulfill({json: {ticketTypes: []}}),
+  );
   await pressButton(page, 'Retry');
   await waitForHeading(page, 'No tickets to sell');
   await capture('box-office-cart-no-types');
-});
-
-test('box office: server unreachable', async ({
-  device,
-  page,
-  scenario,
-  capture,
-}) => {
-  await launchIntoCart(device, scenario);
-  await addTickets(page, FAMILY_CART);
-  await page.route('**/api/events/*/ticket-types', route =>
-    route.fulfill(SERVER_ERROR),
-  );
-  await device.setInBackground(true);
-  await device.setInBackground(false);
-  await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
-  await capture('box-office-cart-paused');
 });

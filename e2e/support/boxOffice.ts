@@ -60,12 +60,8 @@ export async function enterCard(
   await fillCardForm(page, card);
 }
 
-export async function waitForHeading(
-  page: Page,
-  name: string,
-  timeout?: number,
-): Promise<void> {
-  await expect(page.getByRole('heading', {name})).toBeVisible({timeout});
+export async function waitForHeading(page: Page, name: string): Promise<void> {
+  await expect(page.getByRole('heading', {name})).toBeVisible();
 }
 
 /**
