@@ -24,6 +24,8 @@ CREATE TABLE tickets (
   type_id text COLLATE "C" NOT NULL REFERENCES ticket_types,
   order_id text COLLATE "C" NOT NULL REFERENCES orders,
   season_ticket_id text COLLATE "C" REFERENCES season_tickets,
+  -- For a pass that was transferred on its own: the season ticket that it left.
+  source_season_ticket_id text COLLATE "C" REFERENCES season_tickets,
   owner_user_id text COLLATE "C" REFERENCES users ON DELETE SET NULL,
   seat text,
   lot text,
@@ -48,6 +50,8 @@ CREATE INDEX tickets_order_id_index ON tickets (order_id);
 CREATE INDEX tickets_change_xid_index ON tickets (event_id, change_xid, id);
 CREATE UNIQUE INDEX tickets_season_pass_index ON tickets (season_ticket_id, event_id)
   WHERE season_ticket_id IS NOT NULL;
+CREATE INDEX tickets_source_season_ticket_id_index ON tickets (source_season_ticket_id)
+  WHERE source_season_ticket_id IS NOT NULL;
 
 CREATE FUNCTION set_change_xid() RETURNS trigger
 LANGUAGE plpgsql AS $$

@@ -25,6 +25,8 @@ export interface NewTicket extends Holding {
   schoolId: string;
   eventId: string;
   seasonTicketId: string | null;
+  /** For a pass that was transferred on its own: the season ticket that it left. */
+  sourceSeasonTicketId?: string | null;
 }
 
 export interface IssuedTicket extends NewTicket {
@@ -41,12 +43,12 @@ async function insertRows(
     name: 'insert-tickets',
     text: `INSERT INTO tickets (id, school_id, number, event_id, type_id, order_id,
                                 season_ticket_id, owner_user_id, seat, lot,
-                                qr_payload, transferred_at)
+                                qr_payload, transferred_at, source_season_ticket_id)
            SELECT * FROM json_to_recordset($1) AS records (
              id text, "schoolId" text, number text, "eventId" text,
              "typeId" text, "orderId" text, "seasonTicketId" text,
              "ownerUserId" text, seat text, lot text, "qrPayload" text,
-             "transferredAt" timestamptz)
+             "transferredAt" timestamptz, "sourceSeasonTicketId" text)
            ON CONFLICT (school_id, number) DO NOTHING
            RETURNING id`,
     values: [JSON.stringify(tickets)],

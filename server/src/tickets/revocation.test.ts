@@ -8,6 +8,7 @@ import {
   createSchoolFixture,
   createSeasonFixture,
   createTicketFixture,
+  createUniqueEmail,
   createUserFixture,
 } from '../testing/fixtures.js';
 import {createTestContext} from '../testing/testContext.js';
@@ -122,6 +123,44 @@ describe('voidSeasonTicket', () => {
 
     expect(await listStatuses(fan)).toEqual(['used', 'voided', 'voided']);
     expect(await getSoldCount(ticketType)).toBe(0);
+  });
+
+  it('voids a pass that was transferred on its own', async () => {
+    const {id, passes} = await createSeasonTicket();
+    const recipient = await createUserFixture(context, school);
+    await runInTransaction(transaction =>
+      transferTicket(transaction, context, passes[1].id, recipient.email),
+    );
+
+    await runInTransaction(transaction => voidSeasonTicket(transaction, id));
+
+    expect(await listStatuses(recipient)).toEqual(['voided']);
+  });
+
+  it('voids such a pass after it and the season ticket were each transferred on', async () => {
+    const {id, passes} = await createSeasonTicket();
+    const recipient = await createUserFixture(context, school);
+    const [newPass] = await runInTransaction(async transaction => {
+      const pass = await transferTicket(
+        transaction,
+        context,
+        passes[1].id,
+        createUniqueEmail(),
+      );
+      await transferTicket(transaction, context, pass.id, recipient.email);
+      return transferSeasonTicket(
+        transaction,
+        context,
+        id,
+        createUniqueEmail(),
+      );
+    });
+
+    await runInTransaction(transaction =>
+      voidSeasonTicket(transaction, newPass.seasonTicketId),
+    );
+
+    expect(await listStatuses(recipient)).toEqual(['voided']);
   });
 
   it('stops passes for later events', async () => {

@@ -67,19 +67,28 @@ function assertValid<Row extends {status: string}>(
   }
 }
 
-/** Revokes the valid tickets whose `column` equals `id`, and returns them. */
+/** Conditions on `tickets`, where `$1` is an id. */
+const TICKET_CONDITIONS = {
+  ticket: 'id = $1',
+  seasonPasses: 'season_ticket_id = $1',
+  transferredPasses: `source_season_ticket_id = ANY(ARRAY(
+    SELECT id FROM season_tickets WHERE original_id = $1))`,
+};
+
+/** Revokes the valid tickets that match the condition, and returns them. */
 async function revokeTickets(
   transaction: Transaction,
-  column: 'id' | 'season_ticket_id',
+  conditionName: keyof typeof TICKET_CONDITIONS,
   id: string,
   {status, reason, transferredAt}: Revocation,
 ): Promise<NewTicket[]> {
   const {rows} = await transaction.query<NewTicket>(
     `UPDATE tickets
      SET status = $2, void_reason = $3, transferred_at = coalesce($4, transferred_at)
-     WHERE ${column} = $1 AND status = 'valid'
+     WHERE ${TICKET_CONDITIONS[conditionName]} AND status = 'valid'
      RETURNING ${HOLDING_COLUMNS}, school_id AS "schoolId", event_id AS "eventId",
-               season_ticket_id AS "seasonTicketId"`,
+               season_ticket_id AS "seasonTicketId",
+       source_season_ticket_id AS "sourceSeasonTicketId"`,
     [id, status, reason, transferredAt],
   );
   return rows;
@@ -96,7 +105,7 @@ async function revokeTicket(
   );
   assertValid('Ticket', ticketId, rows[0]);
   return getFirstItem(
-    await revokeTickets(transaction, 'id', ticketId, revocation),
+    await revokeTickets(transaction, 'ticket', ticketId, revocation),
   );
 }
 
@@ -119,7 +128,7 @@ async function revokeSeasonTicket(
   );
   const passes = await revokeTickets(
     transaction,
-    'season_ticket_id',
+    'seasonPasses',
     seasonTicketId,
     revocation,
   );
@@ -159,16 +168,26 @@ export async function voidTicket(
   }
 }
 
-/** Voids a season ticket with its unused passes, and releases its capacity. */
+/**
+ * Voids a season ticket and releases its capacity. The seat can then be sold
+ * again, so its unused passes are voided too, including transferred ones.
+ */
 export async function voidSeasonTicket(
   transaction: Transaction,
   seasonTicketId: string,
   options: VoidOptions = {},
 ): Promise<void> {
+  const revocation = createVoidRevocation(options);
   const {seasonTicket} = await revokeSeasonTicket(
     transaction,
     seasonTicketId,
-    createVoidRevocation(options),
+    revocation,
+  );
+  await revokeTickets(
+    transaction,
+    'transferredPasses',
+    seasonTicket.originalId,
+    revocation,
   );
   await releaseCapacity(transaction, [
     {ticketTypeId: seasonTicket.typeId, quantity: 1},
@@ -190,7 +209,13 @@ export async function transferTicket(
   const ownerUserId = await getRecipientId(transaction, ticket, recipientEmail);
   return getFirstItem(
     await insertTickets(transaction, dependencies, [
-      {...ticket, ownerUserId, seasonTicketId: null},
+      {
+        ...ticket,
+        ownerUserId,
+        seasonTicketId: null,
+        sourceSeasonTicketId:
+          ticket.seasonTicketId ?? ticket.sourceSeasonTicketId,
+      },
     ]),
   );
 }
