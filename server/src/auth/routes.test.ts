@@ -279,6 +279,19 @@ describe('limits', () => {
     expect((await requestCode(email)).status).toBe(429);
   });
 
+  it('reports the hourly wait again when a refused request is repeated', async () => {
+    const email = createUniqueEmail();
+    for (let index = 0; index < 10; index++) {
+      await startSignIn(email);
+      advanceSystemTime(30_000);
+    }
+    await requestCode(email).expect(429);
+
+    const {body} = await requestCode(email);
+
+    expect(body.retryAfterSeconds).toBeGreaterThan(30);
+  });
+
   it('admits 5,000 sign-ins from one address', async () => {
     const {codesPerAddress, verificationsPerAddress} = context.rateLimits;
     await codesPerAddress.consume('stadium');

@@ -28,7 +28,13 @@ export async function sendSignInCode(
   const emailHash = hashEmail(settings, email);
   await rateLimits.codesPerAddress.consume(hashIpAddress(settings, ipAddress));
   await rateLimits.codeResend.consume(emailHash);
-  await rateLimits.codesPerEmail.consume(emailHash);
+  try {
+    await rateLimits.codesPerEmail.consume(emailHash);
+  } catch (error) {
+    // A refusal by codeResend tells the client that a code was just sent.
+    await rateLimits.codeResend.reset(emailHash);
+    throw error;
+  }
 
   const code = await createCode(dependencies, email);
   try {
