@@ -3,12 +3,14 @@ import {defineRoute, type Route} from '../http/route.js';
 import {schoolSchema} from './schemas.js';
 import {searchSchools} from './search.js';
 
+/** Rounds to about 10 cm. A value such as 1e-321 underflows in PostgreSQL. */
+function parseCoordinate(value: unknown): number | undefined {
+  return value === '' ? undefined : Number(Number(value).toFixed(6));
+}
+
 function createCoordinateSchema(limit: number) {
   return z
-    .preprocess(
-      value => (value === '' ? undefined : Number(value)),
-      z.number().min(-limit).max(limit),
-    )
+    .preprocess(parseCoordinate, z.number().min(-limit).max(limit))
     .optional();
 }
 

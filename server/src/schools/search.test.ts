@@ -220,6 +220,12 @@ describe('order', () => {
     );
   });
 
+  it('accepts a coordinate that is almost zero', async () => {
+    const response = await client.get('/schools?lat=89&lng=1e-321');
+
+    expect(response.status).toBe(200);
+  });
+
   it('measures distance across the antimeridian', async () => {
     expect(await searchNames('dateline', {lat: 52, lng: -179.9})).toEqual([
       'Dateline East',
