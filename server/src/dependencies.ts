@@ -9,6 +9,12 @@ import {SigningKeyStore} from './schools/signingKeys.js';
 import type {Settings} from './settings.js';
 import type {WalletCredentials} from './wallet/credentials.js';
 
+/**
+ * A host that loses power in a sale closes no connection. Without this timeout
+ * its lock on the ticket type blocks every sale until TCP keepalive ends it.
+ */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+
 /** What an entry point chooses: the real ones, or stand-ins. */
 export interface Adapters {
   settings: Settings;
@@ -33,6 +39,7 @@ export function createDependencies(adapters: Adapters): Dependencies {
   const {settings, logger} = adapters;
   const pool = createPool(settings.DATABASE_URL, logger, {
     max: settings.DATABASE_POOL_SIZE,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
   return {
     ...adapters,

@@ -73,6 +73,14 @@ describe('runInTransaction', () => {
 });
 
 describe('the pool', () => {
+  it('has PostgreSQL end a transaction that its process abandoned', async () => {
+    const {rows} = await context.pool.query(
+      'SHOW idle_in_transaction_session_timeout',
+    );
+
+    expect(rows).toEqual([{idle_in_transaction_session_timeout: '30s'}]);
+  });
+
   it('recovers after its idle connections are cut', async () => {
     await context.pool.query('SELECT 1');
 
