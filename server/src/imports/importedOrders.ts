@@ -26,7 +26,11 @@ export async function listImportedOrders(
   return rows;
 }
 
-/** Returns those of `orders` that still have a valid ticket or an unpaid plan. */
+/**
+ * Returns those of `orders` that a replacement would double: those with a valid
+ * ticket, a used ticket or an unpaid plan. A used pass does not count once its
+ * season ticket is voided.
+ */
 export async function filterOpenOrders(
   transaction: Transaction,
   orders: ImportedOrder[],
@@ -41,6 +45,8 @@ export async function filterOpenOrders(
      WHERE orders.id = ANY($1) AND (
        EXISTS (SELECT 1 FROM tickets
                WHERE order_id = orders.id AND status = 'valid')
+       OR EXISTS (SELECT 1 FROM tickets JOIN ticket_types ON ticket_types.id = type_id
+         WHERE order_id = orders.id AND status = 'used' AND kind <> 'season')
        OR EXISTS (SELECT 1 FROM season_tickets
                   WHERE order_id = orders.id AND status = 'valid')
        OR EXISTS (SELECT 1 FROM payment_plans

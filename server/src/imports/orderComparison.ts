@@ -59,7 +59,7 @@ export function listChangedOrders({
       ? {
           line,
           column: 'order',
-          message: `"${reference}" was imported with other values, as ${describeOrder(order)}. To replace that, void its tickets and cancel its plan first. To keep it, restore or remove its rows.`,
+          message: `"${reference}" was imported with other values, as ${describeOrder(order)}. To replace that, void its tickets and cancel its plan first. To keep it, or if a ticket is used, restore or remove its rows.`,
         }
       : [];
   });

@@ -1,4 +1,5 @@
 import {beforeEach, describe, expect, it} from 'vitest';
+import {markTicketUsed} from '../../dev/ticketUse.js';
 import {createAdminTestContext} from '../admin/testing/adminTestContext.js';
 import {
   createEventFixture,
@@ -317,6 +318,30 @@ describe('a later import with order values', () => {
     const {output} = await importLines([HEADER, `${PAT_ROW}1041`]);
 
     expect(output).toContain('0 issued, 1 skipped');
+  });
+
+  it('does not issue a used ticket again when its row changed', async () => {
+    const [{id}] = await listTickets();
+    await markTicketUsed(context.pool, id, context.clock.now(), 'North');
+
+    await importLines([HEADER, 'pat@example.org,Adult,F12,001041']);
+
+    expect(await listTickets()).toMatchObject([{status: 'used'}]);
+  });
+
+  it('replaces a voided season ticket that has a used pass', async () => {
+    await createSeasonFixture(context, school);
+    await importLines([HEADER, 'al@example.org,Football season,F12,7']);
+    const [seasonTicket, pass] = await listTickets();
+    await markTicketUsed(context.pool, pass.id, context.clock.now(), 'North');
+    await admin.runCommand('tickets', 'void', seasonTicket.id);
+
+    const {output} = await importLines([
+      HEADER,
+      'al@example.org,Football season,F13,7',
+    ]);
+
+    expect(output).toContain('1 issued');
   });
 
   it('refuses an order whose rows changed, even with --allow-similar', async () => {
