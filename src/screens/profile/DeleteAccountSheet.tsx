@@ -9,7 +9,7 @@ import {useNow} from '../../hooks/app/useNow';
 import {useIsConnected} from '../../hooks/app/useRuntime';
 import {usePlans} from '../../hooks/payments/usePlans';
 import {useDeleteAccount} from '../../hooks/profile/useDeleteAccount';
-import {useUnsyncedScanCount} from '../../hooks/profile/useUnsyncedScanCount';
+import {useUnsyncedScanCount} from '../../hooks/scanner/useUnsyncedScanCount';
 import {useSession} from '../../hooks/session/useSession';
 import {useTicketWallet} from '../../hooks/tickets/useTicketWallet';
 import {getErrorMessage} from '../../i18n/errorMessages';

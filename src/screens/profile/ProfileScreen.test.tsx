@@ -1,4 +1,8 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
+import {
+  confirmCash,
+  launchIntoCheckout,
+} from '../../../dev/testing/boxOfficeSteps';
 import {createErrorResponse} from '../../../dev/testing/FakeApi';
 import {
   createEventFixture,
@@ -12,6 +16,7 @@ import {
   pressControl,
 } from '../../../dev/testing/TestPhone';
 import appConfig from '../../../app.json';
+import {saveQueuedScan} from '../../storage/queuedScans';
 
 const ticketData = {
   events: [createEventFixture()],
@@ -171,6 +176,46 @@ describe('sign-out', () => {
     expect(
       screen.getByText(/won’t be able to show a ticket/),
     ).toBeOnTheScreen();
+  });
+
+  it('warns about gate scans that have not uploaded', async () => {
+    const phone = await openProfileWithRoles('gate');
+    await saveQueuedScan(phone.services.keyValueStorage, 'user-1', {
+      id: 'scan-1',
+      eventId: 'event-1',
+      scannedAt: new Date().toISOString(),
+      result: 'reject_invalid',
+    });
+    await phone.setConnected(false);
+    await phone.launch();
+    await pressControl('Profile', 'tab');
+
+    await pressControl('Sign out');
+
+    expect(
+      screen.getByText('1 gate scan that hasn’t synced'),
+    ).toBeOnTheScreen();
+  });
+
+  it('warns about a box-office sale without an outcome', async () => {
+    const phone = await launchIntoCheckout();
+    phone.api.on('POST /orders', {status: 502, body: 'Bad Gateway'});
+    await confirmCash();
+    await phone.launch();
+    await pressControl('Profile', 'tab');
+
+    await pressControl('Sign out');
+
+    expect(screen.getByText('A sale isn’t finished')).toBeOnTheScreen();
+  });
+
+  it('does not show the notice for an expired session', async () => {
+    await openProfile();
+    await pressControl('Sign out');
+
+    await confirmSignOut();
+
+    expect(screen.queryByText('You were signed out')).not.toBeOnTheScreen();
   });
 
   it('wipes the phone without a connection', async () => {

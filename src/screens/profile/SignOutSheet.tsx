@@ -2,10 +2,41 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
+import {useSaleAttempt} from '../../hooks/boxOffice/useSaleAttempt';
+import {useUnsyncedScanCount} from '../../hooks/scanner/useUnsyncedScanCount';
 import {useSessionStore} from '../../hooks/session/useSession';
 import {useTicketWallet} from '../../hooks/tickets/useTicketWallet';
 import type {MainScreenProps} from '../../navigation/types';
 import {ConsequenceList} from './components/ConsequenceList';
+
+/** Staff work that the school would miss if the user signed out now. */
+function UnfinishedWorkBanners() {
+  const {t} = useTranslation();
+  const unsyncedScanCount = useUnsyncedScanCount();
+  const {attempt} = useSaleAttempt();
+  return (
+    <>
+      {unsyncedScanCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="upload"
+          title={t('profile.unsyncedScans', {count: unsyncedScanCount})}
+          message={t('profile.signOut.scansMessage')}
+          className="mb-3.5"
+        />
+      )}
+      {attempt && (
+        <Banner
+          tone="warning"
+          icon="shop"
+          title={t('profile.signOut.saleTitle')}
+          message={t('profile.signOut.saleMessage')}
+          className="mb-3.5"
+        />
+      )}
+    </>
+  );
+}
 
 export function SignOutSheet({navigation}: MainScreenProps<'SignOut'>) {
   const {t} = useTranslation();
@@ -25,6 +56,7 @@ export function SignOutSheet({navigation}: MainScreenProps<'SignOut'>) {
           />
         </>
       }>
+      <UnfinishedWorkBanners />
       {isOffline && (
         <Banner
           tone="warning"

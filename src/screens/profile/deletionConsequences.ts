@@ -74,7 +74,7 @@ function describeScans(count: number): Consequence | null {
   }
   return {
     icon: 'scan',
-    title: i18n.t('profile.deletion.scans', {count}),
+    title: i18n.t('profile.unsyncedScans', {count}),
     detail: i18n.t('profile.deletion.scansDetail'),
   };
 }

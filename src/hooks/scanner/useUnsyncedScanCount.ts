@@ -1,6 +1,6 @@
 import {createStore, useStore} from 'zustand';
 import type {ScanQueueState} from '../../store/scanner/ScanQueue';
-import {useScanQueue} from '../scanner/useScanQueue';
+import {useScanQueue} from './useScanQueue';
 
 const emptyStore = createStore<Pick<ScanQueueState, 'unsyncedCount'>>(() => ({
   unsyncedCount: 0,
