@@ -1,4 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useExpiredSessionNotice} from '../hooks/auth/useExpiredSessionNotice';
 import {CodeScreen} from '../screens/auth/CodeScreen';
 import {EmailScreen} from '../screens/auth/EmailScreen';
 import {DirectoryScreen} from '../screens/directory/DirectoryScreen';
@@ -9,6 +10,7 @@ import {sheetOptions, stackOptions} from './screenOptions';
 const Stack = createNativeStackNavigator<AuthParamList>();
 
 export function AuthNavigator() {
+  useExpiredSessionNotice();
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Directory" component={DirectoryScreen} />

@@ -18,6 +18,8 @@ export interface Session extends Account {
 export interface SessionState {
   launchStatus: 'loading' | 'ready' | 'failed';
   session: Session | null;
+  /** Whether a 401 ended the last session. */
+  hasSessionExpired: boolean;
   /** Loads the stored session and its snapshots. Sends no request. */
   restoreSession(): Promise<void>;
   /** Rejects, and stays signed out, when the phone cannot store the session. */
@@ -31,8 +33,14 @@ export type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore(services: PlatformServices): SessionStore {
   return createStore<SessionState>((set, get) => {
+    async function endSession(hasSessionExpired: boolean): Promise<void> {
+      const {session} = get();
+      set({session: null, hasSessionExpired});
+      await session?.scope.close();
+    }
+
     function openScope(token: string | null): SessionScope {
-      return createSessionScope(services, () => get().signOut(), token);
+      return createSessionScope(services, () => endSession(true), token);
     }
 
     async function loadSession(): Promise<Session | null> {
@@ -55,6 +63,7 @@ export function createSessionStore(services: PlatformServices): SessionStore {
     return {
       launchStatus: 'loading',
       session: null,
+      hasSessionExpired: false,
 
       async restoreSession() {
         try {
@@ -73,11 +82,7 @@ export function createSessionStore(services: PlatformServices): SessionStore {
         set({session: {...account, scope}});
       },
 
-      async signOut() {
-        const {session} = get();
-        set({session: null});
-        await session?.scope.close();
-      },
+      signOut: () => endSession(false),
 
       async updateAccount(scope, changes) {
         const {session} = get();

@@ -219,4 +219,13 @@ describe('launch', () => {
 
     expect(await screen.findByText('Find your school')).toBeOnTheScreen();
   });
+
+  it('explains the sign-out after a 401', async () => {
+    const phone = await launchSignedIn(serverData);
+    phone.api.overrideAll(createErrorResponse(401, 'unauthorized'));
+
+    await phone.launch();
+
+    expect(await screen.findByText('You were signed out')).toBeOnTheScreen();
+  });
 });
