@@ -101,6 +101,16 @@ describe('ticket list', () => {
     expect(screen.getByText('Seat 7')).toBeOnTheScreen();
   });
 
+  it('does not count a refunded ticket at another school', async () => {
+    await launchSignedIn({
+      otherSchools: [createSchoolFixture({id: 'birch', name: 'Birch Creek'})],
+      events: [{...event, schoolId: 'birch'}],
+      tickets: [ticket, createTicketFixture({id: 'other', status: 'refunded'})],
+    });
+
+    expect(screen.getByText('1 upcoming ticket')).toBeOnTheScreen();
+  });
+
   it('syncs on pull to refresh', async () => {
     const phone = await launchSignedIn();
     phone.serve({events: [event], tickets: [ticket]});

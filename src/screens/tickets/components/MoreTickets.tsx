@@ -10,6 +10,7 @@ import {
   selectPastGroups,
   type TicketGroup,
 } from '../../../domain/ticketGroups';
+import {countHeldTickets} from '../../../domain/tickets';
 import {useSession} from '../../../hooks/session/useSession';
 
 interface MoreTicketsProps {
@@ -31,7 +32,9 @@ export function MoreTickets({groups, now}: MoreTicketsProps) {
             leading={<Crest school={school} />}
             title={school.name}
             subtitle={t('tickets.upcomingCount', {
-              count: schoolGroups.flatMap(group => group.tickets).length,
+              count: countHeldTickets(
+                schoolGroups.flatMap(group => group.tickets),
+              ),
             })}
             onPress={() => navigation.navigate('SchoolTickets', {school})}
           />
