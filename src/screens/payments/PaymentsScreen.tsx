@@ -2,11 +2,11 @@ import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
-import {ErrorState} from '../../components/ErrorState';
 import {IconDisc} from '../../components/IconDisc';
 import {PullToRefresh} from '../../components/PullToRefresh';
 import {SchoolHeader} from '../../components/SchoolHeader';
 import {Screen} from '../../components/Screen';
+import {SyncPlaceholder} from '../../components/SyncPlaceholder';
 import {useTabBarPadding} from '../../hooks/app/useBottomPadding';
 import {usePlans} from '../../hooks/payments/usePlans';
 import {useSession} from '../../hooks/session/useSession';
@@ -17,27 +17,20 @@ import {PlanSkeleton} from './components/PlanSkeleton';
 
 function PlansPlaceholder() {
   const {t} = useTranslation();
-  const {data: plans, isOffline, isSyncing, sync} = usePlans();
-  if (plans) {
-    return (
-      <EmptyState
-        illustration={<IconDisc icon="card" size={96} />}
-        title={t('payments.empty.title')}
-        message={t('payments.empty.message')}
-      />
-    );
-  }
-  if (isOffline) {
-    return (
-      <ErrorState
-        title={t('payments.loadFailed.title')}
-        message={t('payments.loadFailed.message')}
-        isRetrying={isSyncing}
-        onRetry={sync}
-      />
-    );
-  }
-  return <PlanSkeleton />;
+  return (
+    <SyncPlaceholder
+      state={usePlans()}
+      empty={
+        <EmptyState
+          illustration={<IconDisc icon="card" size={96} />}
+          title={t('payments.empty.title')}
+          message={t('payments.empty.message')}
+        />
+      }
+      errorText={t('payments.loadFailed', {returnObjects: true})}
+      skeleton={<PlanSkeleton />}
+    />
+  );
 }
 
 export function PaymentsScreen() {

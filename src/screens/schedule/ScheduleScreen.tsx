@@ -2,22 +2,56 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
-import {ErrorState} from '../../components/ErrorState';
 import {IconDisc} from '../../components/IconDisc';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {SchoolHeader} from '../../components/SchoolHeader';
 import {Screen} from '../../components/Screen';
 import {Skeleton, SkeletonBlock, SkeletonRows} from '../../components/Skeleton';
+import {SyncPlaceholder} from '../../components/SyncPlaceholder';
 import {listSports, selectSportEvents} from '../../domain/schedule';
 import {useEvents} from '../../hooks/schedule/useEvents';
 import {useSession} from '../../hooks/session/useSession';
 import {ScheduleList} from './components/ScheduleList';
 import {SportFilter} from './components/SportFilter';
 
+function SchedulePlaceholder() {
+  const {t} = useTranslation();
+  const {school} = useSession();
+  const schedule = useEvents();
+  return (
+    <SyncPlaceholder
+      state={schedule}
+      empty={
+        <EmptyState
+          illustration={<IconDisc icon="calendar" size={96} />}
+          title={t('schedule.empty.title')}
+          message={t('schedule.empty.message', {school: school.name})}
+          action={{
+            label: t('schedule.empty.action'),
+            isLoading: schedule.isSyncing,
+            onPress: schedule.sync,
+          }}
+        />
+      }
+      errorText={t('schedule.notLoaded', {returnObjects: true})}
+      skeleton={
+        <Skeleton>
+          <View className="flex-row gap-2">
+            <SkeletonBlock className="h-11 w-14 rounded-full" />
+            <SkeletonBlock className="h-11 w-24 rounded-full" />
+            <SkeletonBlock className="h-11 w-24 rounded-full" />
+          </View>
+          <SkeletonRows rowCount={6} />
+        </Skeleton>
+      }
+    />
+  );
+}
+
 export function ScheduleScreen() {
   const {t} = useTranslation();
   const {school} = useSession();
-  const {data, snapshot, isOffline, isSyncing, sync} = useEvents();
+  const {data, snapshot, isOffline, sync} = useEvents();
   const [chosenSport, setChosenSport] = useState<string | null>(null);
 
   const sports = useMemo(() => listSports(data ?? []), [data]);
@@ -27,43 +61,6 @@ export function ScheduleScreen() {
     () => selectSportEvents(data ?? [], sport),
     [data, sport],
   );
-
-  function renderEmptyContent() {
-    if (snapshot) {
-      return (
-        <EmptyState
-          illustration={<IconDisc icon="calendar" size={96} />}
-          title={t('schedule.empty.title')}
-          message={t('schedule.empty.message', {school: school.name})}
-          action={{
-            label: t('schedule.empty.action'),
-            isLoading: isSyncing,
-            onPress: sync,
-          }}
-        />
-      );
-    }
-    if (isOffline) {
-      return (
-        <ErrorState
-          title={t('schedule.notLoaded.title')}
-          message={t('schedule.notLoaded.message')}
-          isRetrying={isSyncing}
-          onRetry={sync}
-        />
-      );
-    }
-    return (
-      <Skeleton>
-        <View className="flex-row gap-2">
-          <SkeletonBlock className="h-11 w-14 rounded-full" />
-          <SkeletonBlock className="h-11 w-24 rounded-full" />
-          <SkeletonBlock className="h-11 w-24 rounded-full" />
-        </View>
-        <SkeletonRows rowCount={6} />
-      </Skeleton>
-    );
-  }
 
   return (
     <Screen glow={school}>
@@ -92,7 +89,7 @@ export function ScheduleScreen() {
             />
           )
         }
-        empty={renderEmptyContent()}
+        empty={<SchedulePlaceholder />}
         onRefresh={sync}
       />
     </Screen>

@@ -4,7 +4,7 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import QRCode from 'react-native-qrcode-svg';
-import {getInstantFromNow} from '../../../dev/testing/clock';
+import {getInstantFromNow, NOW} from '../../../dev/testing/clock';
 import {createErrorResponse} from '../../../dev/testing/FakeApi';
 import {
   createEventFixture,
@@ -255,6 +255,54 @@ describe('carousel', () => {
     await launchOnTicket(tickets);
 
     expect(screen.UNSAFE_getAllByType(QRCode)).toHaveLength(3);
+  });
+});
+
+describe('a reminder tapped after the stored tickets expired', () => {
+  async function launchFromReminder(configurePhone) {
+    const phone = await launchSignedIn({
+      events: [event],
+      tickets: [ticket, secondTicket],
+    });
+    phone.quit();
+    jest.setSystemTime(NOW + 31 * DAY_MS);
+    phone.services.reminders.setLaunchTarget({type: 'game', eventId: event.id});
+    configurePhone(phone);
+    await phone.launch();
+    return phone;
+  }
+
+  it('shows a loading state during the sync', async () => {
+    await launchFromReminder(phone => phone.services.network.setHanging(true));
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  it('asks for a connection while offline', async () => {
+    await launchFromReminder(phone =>
+      phone.services.network.setConnected(false),
+    );
+
+    expect(
+      screen.getByText('Connect to reload your tickets'),
+    ).toBeOnTheScreen();
+  });
+
+  it('stays on the first ticket when a later sync marks it used', async () => {
+    const phone = await launchFromReminder(({services}) =>
+      services.network.setConnected(false),
+    );
+    await phone.setConnected(true);
+    await advanceTime(SECOND_MS);
+    reportLayout('pass-carousel');
+    phone.serve({
+      events: [event],
+      tickets: [{...ticket, ...usedFields}, secondTicket],
+    });
+
+    await advanceTime(16 * SECOND_MS);
+
+    expect(screen.getByText('Seat 1')).toBeOnTheScreen();
   });
 });
 

@@ -7,7 +7,8 @@ import {SchoolGradient} from '../../components/SchoolGradient';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {TicketIllustration} from '../../components/TicketIllustration';
 import {TopBar} from '../../components/TopBar';
-import type {PassSelection} from '../../domain/passes';
+import {selectPasses, type PassSelection} from '../../domain/passes';
+import type {TicketGroup} from '../../domain/ticketGroups';
 import {useBottomPadding} from '../../hooks/app/useBottomPadding';
 import {useSession} from '../../hooks/session/useSession';
 import {useMaximumBrightness} from '../../hooks/tickets/useMaximumBrightness';
@@ -19,32 +20,48 @@ import {OfflineLine} from './components/OfflineLine';
 import {PassActions} from './components/PassActions';
 import {PassCarousel} from './components/PassCarousel';
 import {PassPager} from './components/PassPager';
+import {WalletPlaceholder} from './components/WalletPlaceholder';
 
 /** For a reminder whose tickets were since removed, or have expired here. */
 function MissingTickets() {
   const {t} = useTranslation();
   return (
     <ScrollScreen glow={useSession().school} header={<TopBar />}>
-      <EmptyState
-        illustration={<TicketIllustration />}
-        title={t('tickets.missing.title')}
-        message={t('tickets.missing.message')}
+      <WalletPlaceholder
+        empty={
+          <EmptyState
+            illustration={<TicketIllustration />}
+            title={t('tickets.missing.title')}
+            message={t('tickets.missing.message')}
+          />
+        }
       />
     </ScrollScreen>
   );
 }
 
-function TicketDetail({selection}: {selection: PassSelection}) {
+interface TicketDetailProps {
+  selection: PassSelection;
+  groups: TicketGroup[];
+  syncedAt: number;
+  isOffline: boolean;
+}
+
+function TicketDetail({
+  selection,
+  groups,
+  syncedAt,
+  isOffline,
+}: TicketDetailProps) {
   const {t} = useTranslation();
   const paddingTop = useSafeAreaInsets().top;
   const paddingBottom = useBottomPadding();
-  const {groups, snapshot, isOffline} = useTicketGroups({shouldPoll: true});
   const {passes, activeIndex, selectIndex} = usePassCarousel(groups, selection);
   useMaximumBrightness();
 
   const activePass = passes[activeIndex];
-  if (!snapshot || !activePass) {
-    return <MissingTickets />;
+  if (!activePass) {
+    return null;
   }
   const {school, event} = activePass.group;
 
@@ -71,7 +88,7 @@ function TicketDetail({selection}: {selection: PassSelection}) {
         contentContainerClassName="grow">
         <OfflineLine
           isOffline={isOffline}
-          syncedAt={snapshot.syncedAt}
+          syncedAt={syncedAt}
           timezone={school.timezone}
         />
         <PassCarousel
@@ -96,8 +113,20 @@ function TicketDetail({selection}: {selection: PassSelection}) {
 }
 
 export function TicketDetailScreen({route}: MainScreenProps<'TicketDetail'>) {
-  // New params open a new carousel, with its own order and position.
+  const selection = route.params;
+  const {groups, snapshot, isOffline} = useTicketGroups({shouldPoll: true});
+  // The carousel fixes its order as it mounts, so it waits for the passes.
+  if (!snapshot || selectPasses(groups, selection).length === 0) {
+    return <MissingTickets />;
+  }
   return (
-    <TicketDetail key={JSON.stringify(route.params)} selection={route.params} />
+    <TicketDetail
+      // A new selection opens a new carousel, with its own order and position.
+      key={JSON.stringify(selection)}
+      selection={selection}
+      groups={groups}
+      syncedAt={snapshot.syncedAt}
+      isOffline={isOffline}
+    />
   );
 }

@@ -4,11 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {Chip} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
-import {ErrorState} from '../../components/ErrorState';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {SchoolHeader} from '../../components/SchoolHeader';
 import {Screen} from '../../components/Screen';
-import {Skeleton, SkeletonBlock, SkeletonRows} from '../../components/Skeleton';
 import {TicketIllustration} from '../../components/TicketIllustration';
 import {selectUpcomingGroups} from '../../domain/ticketGroups';
 import {useTabBarPadding} from '../../hooks/app/useBottomPadding';
@@ -19,6 +17,7 @@ import {useTicketGroups} from '../../hooks/tickets/useTicketGroups';
 import {CountdownCard} from './components/CountdownCard';
 import {MoreTickets} from './components/MoreTickets';
 import {TicketGroupList} from './components/TicketGroupList';
+import {WalletPlaceholder} from './components/WalletPlaceholder';
 
 function NoUpcomingTickets({hasPastTickets}: {hasPastTickets: boolean}) {
   const {t} = useTranslation();
@@ -45,39 +44,13 @@ export function TicketsScreen() {
   const now = useNow();
   const paddingBottom = useTabBarPadding();
   const schedule = useEvents();
-  const {groups, snapshot, isOffline, isSyncing, sync} = useTicketGroups();
+  const {groups, snapshot, isOffline, sync} = useTicketGroups();
   const upcomingGroups = useMemo(
     () => selectUpcomingGroups(groups, school.id, now),
     [groups, school.id, now],
   );
   const isReadyOffline = snapshot?.isStored && groups.length > 0;
-
-  function renderEmptyContent() {
-    if (snapshot) {
-      return (
-        <NoUpcomingTickets
-          hasPastTickets={groups.some(group => group.school.id === school.id)}
-        />
-      );
-    }
-    if (isOffline) {
-      return (
-        <ErrorState
-          title={t('tickets.notLoaded.title')}
-          message={t('tickets.notLoaded.message')}
-          isRetrying={isSyncing}
-          onRetry={sync}
-        />
-      );
-    }
-    return (
-      <Skeleton>
-        <SkeletonBlock className="h-40 rounded-hero" />
-        <SkeletonRows rowCount={3} />
-        <SkeletonRows rowCount={2} />
-      </Skeleton>
-    );
-  }
+  const hasSchoolTickets = groups.some(group => group.school.id === school.id);
 
   const header = (
     <>
@@ -131,7 +104,11 @@ export function TicketsScreen() {
         groups={upcomingGroups}
         now={now}
         header={header}
-        empty={renderEmptyContent()}
+        empty={
+          <WalletPlaceholder
+            empty={<NoUpcomingTickets hasPastTickets={hasSchoolTickets} />}
+          />
+        }
         footer={<MoreTickets groups={groups} now={now} />}
         paddingBottom={paddingBottom}
         onRefresh={() => Promise.all([sync(), schedule.sync()])}
