@@ -2,7 +2,7 @@ import {defineJob, type JobDefinition} from '../jobs/job.js';
 import {deleteExpiredCodes} from './codes.js';
 import {deleteExpiredSessions} from './sessions.js';
 
-export const deleteExpiredCredentialsJob = defineJob({
+const deleteExpiredCredentialsJob = defineJob({
   name: 'delete-expired-credentials',
   intervalSeconds: 3600,
   async handler(_data, {pool, clock}) {

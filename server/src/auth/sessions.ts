@@ -13,7 +13,7 @@ export interface Session {
   tokenHash: string;
 }
 
-export function hashSessionToken(token: string): string {
+function hashSessionToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
 

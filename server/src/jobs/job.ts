@@ -4,10 +4,6 @@ export interface JobDefinition<Data extends object = object> {
   name: string;
   /** Makes the job recurring: one process runs it per interval, with empty data. */
   intervalSeconds?: number;
-  /** Retries after a failure. Defaults to 16, which spans about four days. */
-  retryLimit?: number;
-  /** The first retry's delay, which doubles each time. Defaults to 2. */
-  retryDelaySeconds?: number;
   /**
    * Runs at least once per job, and again after it throws. `data` is stored in
    * the database, so it holds ids only: never an email address or card data.

@@ -7,8 +7,9 @@ import type {Logger} from '../logger.js';
 import type {JobDefinition} from './job.js';
 
 const BATCH_SIZE = 20;
-const DEFAULT_RETRY_LIMIT = 16;
-const DEFAULT_RETRY_DELAY_SECONDS = 2;
+/** The delay doubles each time, so the retries span about two days. */
+const RETRY_LIMIT = 16;
+const FIRST_RETRY_DELAY_SECONDS = 2;
 /** After this long, the job of a process that died is retried. */
 const EXPIRATION_SECONDS = 120;
 const MAINTENANCE_INTERVAL_SECONDS = 30;
@@ -16,7 +17,6 @@ const MAINTENANCE_INTERVAL_SECONDS = 30;
 interface EnqueueOptions {
   /** Stores the job only if this transaction commits. */
   transaction?: Transaction;
-  delaySeconds?: number;
 }
 
 function adaptDatabase(database: Queryable | Client): PgBoss.Db {
@@ -71,18 +71,15 @@ export class JobQueue {
   async enqueue<Data extends object>(
     definition: JobDefinition<Data>,
     data: Data,
-    {transaction, delaySeconds}: EnqueueOptions = {},
+    {transaction}: EnqueueOptions = {},
   ): Promise<void> {
     const {name, intervalSeconds} = definition;
     const jobId = await this.boss.send(name, data, {
-      retryLimit: intervalSeconds
-        ? 0
-        : (definition.retryLimit ?? DEFAULT_RETRY_LIMIT),
-      retryDelay: definition.retryDelaySeconds ?? DEFAULT_RETRY_DELAY_SECONDS,
+      retryLimit: intervalSeconds ? 0 : RETRY_LIMIT,
+      retryDelay: FIRST_RETRY_DELAY_SECONDS,
       retryBackoff: true,
       expireInSeconds: EXPIRATION_SECONDS,
       ...(intervalSeconds && {singletonSeconds: intervalSeconds}),
-      ...(delaySeconds && {startAfter: delaySeconds}),
       ...(transaction && {db: adaptDatabase(transaction)}),
     });
     if (jobId === null && !intervalSeconds) {

@@ -3,9 +3,7 @@ import {createSettlementJob} from '../payments/settlement.js';
 import {sendReceiptJob} from './receiptEmail.js';
 import {installmentPayable} from './service.js';
 
-export const settleInstallmentsJob = createSettlementJob(installmentPayable);
-
 export const planJobs: JobDefinition[] = [
-  settleInstallmentsJob,
+  createSettlementJob(installmentPayable),
   sendReceiptJob,
 ];

@@ -1,5 +1,6 @@
 import {createNotFoundError} from '../apiError.js';
 import type {Queryable} from '../database/pool.js';
+import type {Transaction} from '../database/transaction.js';
 import {CHARGE_COLUMNS} from '../payments/queries.js';
 import {SCHOOL_COLUMNS} from '../schools/queries.js';
 import {
@@ -57,7 +58,7 @@ export async function listPlans(
 
 /** Locks the user's plan until the transaction ends, then reads it. */
 export async function lockPlan(
-  transaction: Queryable,
+  transaction: Transaction,
   userId: string,
   planId: string,
   now: Date,
@@ -117,7 +118,7 @@ export async function findInstallmentOwner(
 
 /** Returns false if an installment already has this id. */
 export async function insertPendingInstallment(
-  transaction: Queryable,
+  transaction: Transaction,
   installment: {id: string; planId: string; amountCents: number},
   now: Date,
 ): Promise<boolean> {
@@ -131,7 +132,7 @@ export async function insertPendingInstallment(
 
 /** Also adds the amount to the plan's `paid_cents`. */
 export async function markInstallmentSucceeded(
-  transaction: Queryable,
+  transaction: Transaction,
   installmentId: string,
   providerRef: string,
   now: Date,
@@ -147,7 +148,7 @@ export async function markInstallmentSucceeded(
 }
 
 export async function markInstallmentFailed(
-  transaction: Queryable,
+  transaction: Transaction,
   installmentId: string,
 ): Promise<void> {
   await transaction.query(

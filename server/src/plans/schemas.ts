@@ -5,7 +5,7 @@ import {schoolSchema} from '../schools/schemas.js';
 
 export const MAXIMUM_SCHEDULE_LENGTH = 36;
 
-export const installmentSchema = z
+const installmentSchema = z
   .object({
     id: z.string(),
     planId: z.string(),
@@ -54,7 +54,6 @@ export const installmentResultSchema = z
   .object({installment: installmentSchema, plan: planSchema})
   .meta({id: 'InstallmentResult'});
 
-export type Installment = z.output<typeof installmentSchema>;
 export type Plan = z.output<typeof planSchema>;
 export type InstallmentRequest = z.output<typeof installmentRequestSchema>;
 export type InstallmentResult = z.output<typeof installmentResultSchema>;

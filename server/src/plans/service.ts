@@ -37,7 +37,9 @@ export const installmentPayable: Payable = {
 function assertAmountPayable(plan: Plan, amountCents: number): void {
   const {totalCents, paidCents, pendingCents} = plan;
   const balanceCents = totalCents - paidCents - pendingCents;
-  const minimumCents = Math.min(MINIMUM_PAYMENT_CENTS, balanceCents) || 1;
+  const isSmallBalance =
+    balanceCents > 0 && balanceCents < MINIMUM_PAYMENT_CENTS;
+  const minimumCents = isSmallBalance ? balanceCents : MINIMUM_PAYMENT_CENTS;
   if (amountCents < minimumCents || amountCents > balanceCents) {
     throw new ApiError(
       422,

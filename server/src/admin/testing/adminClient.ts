@@ -62,5 +62,3 @@ export function createAdminClient(databaseUrl: string, clock: Clock) {
     close: () => rmSync(directory, {recursive: true}),
   };
 }
-
-export type AdminClient = ReturnType<typeof createAdminClient>;
