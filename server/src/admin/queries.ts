@@ -2,6 +2,7 @@ import {ApiError, createNotFoundError} from '../apiError.js';
 import {getRequiredValue} from '../collections.js';
 import type {Queryable} from '../database/pool.js';
 import type {Transaction} from '../database/transaction.js';
+import {getEvent} from '../events/queries.js';
 import {SCHOOL_COLUMNS} from '../schools/queries.js';
 import type {School} from '../schools/schemas.js';
 import {getTicketTypes} from '../ticketTypes/queries.js';
@@ -42,6 +43,21 @@ interface PlanListing {
   paidCents: number;
   nextDueDate: string | null;
   nextDueCents: number | null;
+}
+
+/** Keeps a mistyped `--event` from giving an empty list. */
+export async function assertEventFilter(
+  database: Queryable,
+  schoolId: string,
+  eventId: string | undefined,
+): Promise<void> {
+  if (eventId === undefined) {
+    return;
+  }
+  const event = await getEvent(database, eventId);
+  if (event.schoolId !== schoolId) {
+    throw createNotFoundError('Event', eventId);
+  }
 }
 
 export async function listActiveSchools(

@@ -227,3 +227,15 @@ describe('scans list --flagged', () => {
     ]);
   });
 });
+
+it.each([['tickets'], ['scans', '--flagged']])(
+  "refuses to list %s for another school's game",
+  async (group, ...options) => {
+    const school = await createSchoolFixture(context);
+    const {event} = await createTicketFixture(context);
+
+    await expect(
+      listSchoolRows(group, school, '--event', event.id, ...options),
+    ).rejects.toThrow(`Event ${event.id} was not found`);
+  },
+);

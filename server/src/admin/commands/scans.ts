@@ -4,6 +4,7 @@ import {listFlaggedScans} from '../../scans/flaggedScans.js';
 import {getSchool} from '../../schools/queries.js';
 import {formatCsv} from '../csvOutput.js';
 import {createSchoolOption, type SchoolOptions} from '../options.js';
+import {assertEventFilter} from '../queries.js';
 import type {RunCommand} from '../runner.js';
 
 export function addScanCommands(program: Command, runCommand: RunCommand) {
@@ -21,6 +22,7 @@ export function addScanCommands(program: Command, runCommand: RunCommand) {
     .action(({school, event}: SchoolOptions & {event?: string}) =>
       runCommand(async ({transaction}) => {
         const {timezone} = await getSchool(transaction, school);
+        await assertEventFilter(transaction, school, event);
         const scans = await listFlaggedScans(transaction, {
           schoolId: school,
           eventId: event,

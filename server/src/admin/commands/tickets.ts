@@ -18,7 +18,12 @@ import {
   type FileOptions,
   type SchoolOptions,
 } from '../options.js';
-import {isSeasonTicket, listTickets, type TicketFilter} from '../queries.js';
+import {
+  assertEventFilter,
+  isSeasonTicket,
+  listTickets,
+  type TicketFilter,
+} from '../queries.js';
 import type {CommandContext, RunCommand} from '../runner.js';
 
 const IDS_DESCRIPTION =
@@ -93,6 +98,7 @@ export function addTicketCommands(program: Command, runCommand: RunCommand) {
     .action(({school, ...filter}: SchoolOptions & TicketFilter) =>
       runCommand(async ({transaction}) => {
         await getSchool(transaction, school);
+        await assertEventFilter(transaction, school, filter.event);
         return formatCsv(await listTickets(transaction, school, filter), [
           'id',
           'number',
