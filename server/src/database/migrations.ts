@@ -56,7 +56,7 @@ export async function assertDatabaseMigrated(
       .filter(name => !rows.some(row => row.name === name));
     if (pendingNames.length > 0) {
       throw new StartupError(
-        `The database has pending migrations (${pendingNames.join(', ')}). Run "npm run migrate".`,
+        `The database has pending migrations (${pendingNames.join(', ')}). Run "npm run migrate" in server/.`,
       );
     }
   } finally {
