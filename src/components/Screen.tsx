@@ -2,9 +2,8 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {School} from '../domain/models';
-import type {ColorName} from '../theme/colors';
+import {themeColors, type ColorName} from '../theme/colors';
 import {getSchoolColors} from '../theme/schoolColors';
-import {useColors} from '../theme/ThemeScope';
 import {FocusedStatusBar} from './FocusedStatusBar';
 import {Glow} from './Glow';
 
@@ -14,18 +13,20 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
+/** A glow needs a bright colour, which the dark palette holds. */
+function getGlowColor(glow: ScreenProps['glow']): string {
+  return typeof glow === 'string'
+    ? themeColors.dark[glow]
+    : getSchoolColors(glow).glow;
+}
+
 /** The page background. It pads the top safe area; content pads the bottom. */
 export function Screen({glow, children}: ScreenProps) {
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-background" style={{paddingTop: insets.top}}>
       <FocusedStatusBar />
-      <Glow
-        color={
-          typeof glow === 'string' ? colors[glow] : getSchoolColors(glow).glow
-        }
-      />
+      <Glow color={getGlowColor(glow)} />
       {children}
     </View>
   );
