@@ -12,7 +12,7 @@ const weightClasses = {
 };
 
 type FontWeight = keyof typeof weightClasses;
-export type TextVariant = Exclude<keyof typeof typography, 'input'>;
+type TextVariant = Exclude<keyof typeof typography, 'input'>;
 
 const variants: Record<TextVariant, {className: string; weight: FontWeight}> = {
   jumbo: {className: 'text-jumbo', weight: 'bold'},
@@ -30,7 +30,7 @@ const variants: Record<TextVariant, {className: string; weight: FontWeight}> = {
   },
 };
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorName;

@@ -15,7 +15,7 @@ export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-function getBorderClass(hasError: boolean, isFocused: boolean): string {
+export function getBorderClass(hasError: boolean, isFocused: boolean): string {
   if (hasError) {
     return 'border-danger';
   }

@@ -5,7 +5,6 @@ import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import ArrowSwapHorizontal from 'iconsax-react-nativejs/dist/esm/ArrowSwapHorizontal';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import CalendarRemove from 'iconsax-react-nativejs/dist/esm/CalendarRemove';
-import Camera from 'iconsax-react-nativejs/dist/esm/Camera';
 import CameraSlash from 'iconsax-react-nativejs/dist/esm/CameraSlash';
 import Card from 'iconsax-react-nativejs/dist/esm/Card';
 import CardRemove from 'iconsax-react-nativejs/dist/esm/CardRemove';
@@ -14,7 +13,6 @@ import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
 import ExportCurve from 'iconsax-react-nativejs/dist/esm/ExportCurve';
 import Flash from 'iconsax-react-nativejs/dist/esm/Flash';
-import ImportCurve from 'iconsax-react-nativejs/dist/esm/ImportCurve';
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import Keyboard from 'iconsax-react-nativejs/dist/esm/Keyboard';
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
@@ -31,7 +29,6 @@ import ScanBarcode from 'iconsax-react-nativejs/dist/esm/ScanBarcode';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
 import Shop from 'iconsax-react-nativejs/dist/esm/Shop';
-import ShoppingBag from 'iconsax-react-nativejs/dist/esm/ShoppingBag';
 import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
 import SmsNotification from 'iconsax-react-nativejs/dist/esm/SmsNotification';
 import Teacher from 'iconsax-react-nativejs/dist/esm/Teacher';
@@ -47,10 +44,8 @@ export const icons = {
   arrowDown: ArrowDown2,
   arrowLeft: ArrowLeft2,
   arrowRight: ArrowRight2,
-  bag: ShoppingBag,
   calendar: Calendar,
   calendarRemove: CalendarRemove,
-  camera: Camera,
   cameraSlash: CameraSlash,
   card: Card,
   cardRemove: CardRemove,
@@ -58,7 +53,6 @@ export const icons = {
   clock: Clock,
   closeCircle: CloseCircle,
   cloudOff: CloudCross,
-  download: ImportCurve,
   flash: Flash,
   info: InfoCircle,
   keyboard: Keyboard,

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import {
-  extractDigits,
   formatCardExpiry,
   formatCardNumber,
   isCardNumberComplete,
   parseCardExpiry,
 } from './card';
+import {extractDigits} from './digits';
 
 describe('formatCardNumber', () => {
   it.each([

@@ -1,4 +1,5 @@
 import cardValidator from 'card-validator';
+import {extractDigits} from './digits';
 
 /** The card fields as typed. */
 export interface CardText {
@@ -17,10 +18,6 @@ const USUAL_NUMBER_LENGTH = 16;
 const MAX_NUMBER_LENGTH = 19;
 const MAX_SECURITY_CODE_LENGTH = 4;
 const DEFAULT_GAPS = [4, 8, 12];
-
-export function extractDigits(text: string): string {
-  return text.replace(/\D/g, '');
-}
 
 /** Null until the leading digits identify exactly one brand. */
 export function detectCardType(numberText: string) {

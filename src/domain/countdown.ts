@@ -3,7 +3,7 @@ import {MINUTE_MS} from './dates';
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
-export interface Countdown {
+interface Countdown {
   days: number;
   hours: number;
   minutes: number;

@@ -1,10 +1,10 @@
 export const CENTS_PER_DOLLAR = 100;
 export const MAX_AMOUNT_CENTS = 99_999_999;
 
-export type AmountError =
+type AmountError =
   'empty' | 'negative' | 'tooManyDecimals' | 'tooLarge' | 'malformed';
 
-export type ParsedAmount =
+type ParsedAmount =
   {cents: number; error?: undefined} | {cents?: undefined; error: AmountError};
 
 const DECIMAL_POINT_AMOUNT = /^([1-9]\d{0,2}(?:,\d{3})+|\d*)(?:\.(\d*))?$/;

@@ -2,7 +2,7 @@ import {formatInstant} from './dates';
 import {compareByStartTime, findNextEvent} from './events';
 import type {SchoolEvent} from './models';
 
-export interface GameResult {
+interface GameResult {
   outcome: 'win' | 'loss' | 'tie';
   scoreUs: number;
   scoreThem: number;

@@ -1,4 +1,5 @@
 import {SECOND_MS} from './dates';
+import {extractDigits} from './digits';
 
 export const CODE_LENGTH = 6;
 export const RESEND_DELAY_SECONDS = 30;
@@ -11,7 +12,7 @@ const COMPLETE_CODE = /\b(\d{3})[\s-]?(\d{3})\b/;
  */
 function parseSignInCode(text: string): string {
   const candidate = COMPLETE_CODE.exec(text)?.[0] ?? text;
-  return candidate.replace(/\D/g, '').slice(0, CODE_LENGTH);
+  return extractDigits(candidate).slice(0, CODE_LENGTH);
 }
 
 /**

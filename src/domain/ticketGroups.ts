@@ -14,7 +14,7 @@ export interface TicketGroup {
   tickets: Ticket[];
 }
 
-export interface SchoolTicketGroups {
+interface SchoolTicketGroups {
   school: School;
   groups: TicketGroup[];
 }

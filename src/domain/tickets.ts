@@ -32,7 +32,7 @@ export function sortGameTickets(tickets: Ticket[]): Ticket[] {
     .map(({ticket}) => ticket);
 }
 
-export function isVoid(ticket: Ticket): boolean {
+function isVoid(ticket: Ticket): boolean {
   return ticket.status === 'voided' || ticket.status === 'refunded';
 }
 

@@ -1,4 +1,4 @@
-export type HapticPattern = 'success' | 'error' | 'selection';
+export type HapticPattern = 'success' | 'error';
 
 export interface HapticsService {
   trigger(pattern: HapticPattern): void;

@@ -2,7 +2,7 @@ import type {User} from '../domain/models';
 import type {ApiClient} from './apiClient';
 import {userSchema} from './responseSchemas';
 
-export type UserChanges = Partial<Pick<User, 'schoolId' | 'pushEnabled'>>;
+type UserChanges = Partial<Pick<User, 'schoolId' | 'pushEnabled'>>;
 
 export async function fetchUser(
   api: ApiClient,

@@ -14,7 +14,7 @@ const errorBodySchema = z.looseObject({code: z.string(), message: z.string()});
 
 export type ApiClient = AxiosInstance;
 
-export interface Authentication {
+interface Authentication {
   getToken(): Promise<string | null>;
   onUnauthorized(): void;
 }

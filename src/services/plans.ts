@@ -7,15 +7,15 @@ import {
   type ConditionalResult,
 } from './conditionalRequest';
 import type {PaymentEndpoint} from './paymentRequests';
-import {schoolSchema} from './responseSchemas';
+import {instantSchema, schoolSchema} from './responseSchemas';
 
 const installmentSchema: z.ZodType<Installment> = z.object({
   id: z.string(),
   planId: z.string(),
   amountCents: z.int(),
   status: z.enum(['pending', 'succeeded', 'failed']),
-  createdAt: z.iso.datetime({offset: true}),
-  paidAt: z.iso.datetime({offset: true}).nullable(),
+  createdAt: instantSchema,
+  paidAt: instantSchema.nullable(),
   providerRef: z.string().nullable(),
   reference: z.string().nullable(),
   cardBrand: z.string().nullable(),

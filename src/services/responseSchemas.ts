@@ -4,7 +4,7 @@ import type {School, SchoolEvent, Ticket, User} from '../domain/models';
 // Responses are validated before they replace stored data. Each annotation
 // makes the compiler check the schema against the generated API type.
 
-const instantSchema = z.iso.datetime({offset: true});
+export const instantSchema = z.iso.datetime({offset: true});
 
 export const schoolSchema: z.ZodType<School> = z.object({
   id: z.string(),

@@ -4,7 +4,7 @@ import type {Coordinates} from '../platform/location';
 import type {ApiClient} from './apiClient';
 import {schoolSchema} from './responseSchemas';
 
-export interface SchoolSearchParams extends Partial<Coordinates> {
+interface SchoolSearchParams extends Partial<Coordinates> {
   query?: string;
   cursor?: string;
 }

@@ -1,3 +1,4 @@
+import {createSerialQueue} from '../domain/serialQueue';
 import type {KeyValueStorage} from '../platform/storage';
 
 /** At three UTF-8 bytes per UTF-16 code unit, a chunk stays under 1 MB. */
@@ -35,7 +36,7 @@ function getChunkKeys(key: string, chunkCount: number): string[] {
  * value. Operations run one at a time, in call order.
  */
 export class DocumentStorage {
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly enqueue = createSerialQueue();
   private isDestroyed = false;
 
   constructor(
@@ -116,11 +117,5 @@ export class DocumentStorage {
 
   private enqueueChange(change: () => Promise<void>): Promise<void> {
     return this.isDestroyed ? Promise.resolve() : this.enqueue(change);
-  }
-
-  private enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.lastOperation.then(operation, operation);
-    this.lastOperation = result;
-    return result;
   }
 }

@@ -3,7 +3,7 @@ import type {KeyValueStorage} from '../platform/storage';
 const FORMAT_VERSION_KEY = 'formatVersion';
 
 /** Returns the entries to write. They commit together with the new version. */
-export type StorageMigration = (
+type StorageMigration = (
   storage: KeyValueStorage,
 ) => Promise<Record<string, string>>;
 

@@ -1,7 +1,7 @@
 import {DAY_MS} from '../domain/dates';
 import type {DocumentStorage} from './DocumentStorage';
 
-export const RETENTION_MS = 30 * DAY_MS;
+const RETENTION_MS = 30 * DAY_MS;
 
 const BODY_PREFIX = 'snapshots/';
 const SYNCED_AT_PREFIX = 'syncedAt/';

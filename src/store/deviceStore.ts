@@ -4,7 +4,7 @@ import {createStore, type StoreApi} from 'zustand';
 import type {NetworkService} from '../platform/network';
 import type {Unsubscribe} from '../platform/types';
 
-export interface DeviceState {
+interface DeviceState {
   isConnected: boolean;
   /** False in the background, and while iOS shows a system overlay. */
   isActive: boolean;

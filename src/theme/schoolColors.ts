@@ -19,7 +19,7 @@ const DEFAULT_COLORS = [
   '#2F353F',
 ] as const;
 
-export interface SchoolColors {
+interface SchoolColors {
   /** The school's colour, darkened as needed to carry white text. */
   primary: string;
   /** The dark end of the school's gradient. */

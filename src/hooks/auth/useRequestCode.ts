@@ -5,7 +5,7 @@ import type {ApiClient} from '../../services/apiClient';
 import {getRetryAfterSeconds, requestSignInCode} from '../../services/auth';
 import {useRuntime} from '../app/useRuntime';
 
-export interface CodeRequest {
+interface CodeRequest {
   /** False when the server kept the code that it sent moments ago. */
   isNewCode: boolean;
   /** When another code may be requested, in Unix milliseconds. */

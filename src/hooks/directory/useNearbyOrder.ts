@@ -6,7 +6,7 @@ import {usePlatform} from '../app/useRuntime';
 /** About one kilometre, which is enough to sort schools. */
 const COORDINATE_DECIMALS = 2;
 
-export type LocationFailure = 'denied' | 'unavailable';
+type LocationFailure = 'denied' | 'unavailable';
 
 export interface NearbyOrder {
   /** Undefined while the order is alphabetical. */

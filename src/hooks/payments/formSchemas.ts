@@ -1,10 +1,10 @@
 import {z} from 'zod';
 import {
-  extractDigits,
   getSecurityCodeLength,
   isCardNumberValid,
   parseCardExpiry,
 } from '../../domain/card';
+import {extractDigits} from '../../domain/digits';
 import {parseAmount} from '../../domain/money';
 import {i18n} from '../../i18n';
 

@@ -27,7 +27,7 @@ interface SavedAttempt<Details> {
   details: Details;
 }
 
-export type PaymentAttempt<Details, Result> = SavedAttempt<Details> &
+type PaymentAttempt<Details, Result> = SavedAttempt<Details> &
   ({status: 'sending'} | PaymentOutcome<Result>);
 
 /**

@@ -4,7 +4,7 @@ import {usePlatform} from '../app/useRuntime';
 import {useSession} from '../session/useSession';
 import {useTicketWallet} from './useTicketWallet';
 
-export type AddToWalletOutcome = 'added' | 'cancelled' | 'unavailable';
+type AddToWalletOutcome = 'added' | 'cancelled' | 'unavailable';
 
 export function useAddToWallet(ticketId: string) {
   const {wallet} = usePlatform();

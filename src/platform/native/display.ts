@@ -7,8 +7,8 @@ import {
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
 import {Platform} from 'react-native';
+import {createSerialQueue} from '../../domain/serialQueue';
 import type {BrightnessService, WakeLockService} from '../display';
-import {createSerialQueue} from './serialQueue';
 
 const MAX_LEVEL = 1;
 const ANDROID_NO_OVERRIDE_LEVEL = -1;

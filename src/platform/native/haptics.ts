@@ -24,13 +24,11 @@ function createHapticEvents(timings: number[]): HapticEvent[] {
   return events;
 }
 
-/** A selection follows the system's touch feedback setting; a verdict does not. */
+/** Vibrates whatever the system's touch feedback setting is. */
 export function createHapticsService(): HapticsService {
   return {
     trigger(pattern) {
-      if (pattern === 'selection') {
-        HapticFeedback.trigger('selection');
-      } else if (Platform.OS === 'android') {
+      if (Platform.OS === 'android') {
         // HapticFeedback marks every vibration as touch feedback on Android 13+.
         Vibration.vibrate(VERDICT_TIMINGS[pattern]);
       } else {

@@ -3,7 +3,7 @@ import type {Reminder, ReminderTarget} from '../../domain/types';
 
 export const REMINDER_CHANNEL_ID = 'reminders';
 
-export interface OpenedReminder {
+interface OpenedReminder {
   /** Identifies one delivery: a rescheduled reminder keeps its id. */
   deliveryId: string;
   target: ReminderTarget;

@@ -3,13 +3,13 @@ import notifee, {
   AndroidImportance,
   TriggerType,
 } from 'react-native-notify-kit';
+import {createSerialQueue} from '../../domain/serialQueue';
 import type {Reminder} from '../../domain/types';
 import {i18n} from '../../i18n';
 import type {ReminderScheduler} from '../notifications';
 import {getNotificationPermission} from './notificationPermission';
 import {REMINDER_CHANNEL_ID, createNotification} from './reminderNotification';
 import {registerTapHandlers} from './reminderTaps';
-import {createSerialQueue} from './serialQueue';
 
 async function replaceReminders(reminders: Reminder[]): Promise<void> {
   await notifee.cancelTriggerNotifications();

@@ -4,7 +4,7 @@ import {getErrorMessage} from '../../i18n/errorMessages';
 import {getErrorCode} from '../../services/ApiError';
 import {getAttemptsRemaining, getRetryAfterSeconds} from '../../services/auth';
 
-export interface CodeRejection {
+interface CodeRejection {
   message: string;
   /** No further entry can succeed until another code is sent. */
   needsNewCode: boolean;

@@ -25,7 +25,7 @@ export function ProfileScreen() {
   return (
     <Screen glow={school}>
       <ScrollView contentContainerClassName="px-gutter">
-        <SchoolHeader school={school} title={t('profile.title')} />
+        <SchoolHeader school={school} title={t('common.tabs.Profile')} />
         <View className="gap-3.5" style={{paddingBottom}}>
           <Card accessible className="flex-row items-center gap-3 py-4">
             <IconDisc icon="profile" size={52} />

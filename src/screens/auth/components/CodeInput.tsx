@@ -3,6 +3,7 @@ import {useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {getBorderClass} from '../../../components/InputBox';
 import {CODE_LENGTH} from '../../../domain/signInCode';
 import {useScheme} from '../../../theme/ThemeScope';
 
@@ -12,13 +13,6 @@ interface CodeInputProps {
   isDisabled: boolean;
   onChangeText: (text: string) => void;
   ref: Ref<TextInput>;
-}
-
-function getBorderClass(hasError: boolean, isActive: boolean): string {
-  if (hasError) {
-    return 'border-danger';
-  }
-  return isActive ? 'border-foreground' : 'border-border';
 }
 
 /**

@@ -9,7 +9,6 @@ import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {CardFields} from '../../../components/CardFields';
 import {CheckingPayment} from '../../../components/CheckingPayment';
-import {PaymentFailureBanner} from '../../../components/PaymentFailureBanner';
 import {Sheet} from '../../../components/Sheet';
 import {formatCents} from '../../../domain/money';
 import {getBalanceCents, type Plan} from '../../../domain/plans';
@@ -17,6 +16,7 @@ import {useIsConnected} from '../../../hooks/app/useRuntime';
 import {useInstallmentForm} from '../../../hooks/payments/useInstallmentForm';
 import {useInstallmentPayment} from '../../../hooks/payments/useInstallmentPayment';
 import {AmountFields} from './AmountFields';
+import {PaymentFailureBanner} from './PaymentFailureBanner';
 import {SubmitPaymentButton} from './SubmitPaymentButton';
 
 /** The form keeps its values while the sheet shows a check or a question. */

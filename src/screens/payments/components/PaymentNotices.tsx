@@ -3,11 +3,11 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
 import {OfflineBanner} from '../../../components/OfflineBanner';
-import {PaymentFailureBanner} from '../../../components/PaymentFailureBanner';
 import {formatCents} from '../../../domain/money';
 import {useInstallmentPayment} from '../../../hooks/payments/useInstallmentPayment';
 import {usePlans} from '../../../hooks/payments/usePlans';
 import {useSession} from '../../../hooks/session/useSession';
+import {PaymentFailureBanner} from './PaymentFailureBanner';
 
 /** Follows a payment whose sheet is closed, and opens its receipt on success. */
 function AttemptNotice() {

@@ -1,8 +1,6 @@
-import {clsx} from 'clsx';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Touchable} from '../../../components/Touchable';
+import {OptionPill} from '../../../components/OptionPill';
 
 interface SportFilterProps {
   sports: string[];
@@ -26,26 +24,15 @@ export function SportFilter({
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-2 px-gutter">
-        {[null, ...sports].map(sport => {
-          const isSelected = sport === selectedSport;
-          return (
-            <Touchable
-              key={sport}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => onSelect(sport)}
-              className={clsx(
-                'min-h-11 justify-center rounded-full px-4',
-                isSelected ? 'bg-foreground' : 'bg-surface',
-              )}>
-              <AppText
-                weight="semibold"
-                color={isSelected ? 'inverse' : 'foreground'}>
-                {sport ?? t('schedule.allSports')}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {[null, ...sports].map(sport => (
+          <OptionPill
+            key={sport}
+            label={sport ?? t('schedule.allSports')}
+            isSelected={sport === selectedSport}
+            onSelect={() => onSelect(sport)}
+            className="px-4"
+          />
+        ))}
       </ScrollView>
     </View>
   );

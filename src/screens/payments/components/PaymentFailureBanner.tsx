@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {describePaymentFailure} from '../hooks/payments/paymentFailure';
-import type {ApiError} from '../services/ApiError';
-import {Banner} from './Banner';
+import {Banner} from '../../../components/Banner';
+import type {ApiError} from '../../../services/ApiError';
+import {describePaymentFailure} from '../paymentFailure';
 
 interface PaymentFailureBannerProps {
   error: ApiError;
