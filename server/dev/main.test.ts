@@ -1,11 +1,14 @@
 import supertest from 'supertest';
 import {afterAll, describe, expect, inject, it} from 'vitest';
+import {createInactiveSchoolFixture} from '../src/testing/fixtures.js';
 import {
   findFreePort,
   startServerProcess,
 } from '../src/testing/serverProcess.js';
+import {createTestContext} from '../src/testing/testContext.js';
 import {createScratchDatabaseUrl, getDatabaseName} from './databases.js';
 
+const context = await createTestContext();
 const server = await startServerProcess('dev/main.ts', {
   DATABASE_URL: createScratchDatabaseUrl(
     getDatabaseName(inject('templateDatabaseUrl')),
@@ -33,6 +36,18 @@ describe('the development server', () => {
       'Birch Creek Academy',
       'Riverton State',
     ]);
+  });
+
+  it('refuses a database whose schools are not from the seed', async () => {
+    await createInactiveSchoolFixture(context);
+
+    const start = startServerProcess('dev/main.ts', {
+      DATABASE_URL: context.settings.DATABASE_URL,
+    });
+
+    await expect(start.then(({stop}) => stop())).rejects.toThrow(
+      'does not hold the development seed',
+    );
   });
 
   it('exits with one line, without the password, when PostgreSQL is missing', async () => {

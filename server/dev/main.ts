@@ -10,6 +10,7 @@ import {createDatabase, hasDatabase} from './databases.js';
 import {FakeCardProcessor} from './fakeCardProcessor.js';
 import {createInboxRoute, testDataRoutes} from './routes.js';
 import {seedEmptyDatabase} from './seed/seed.js';
+import {assertDevelopmentDatabase} from './seed/seedCheck.js';
 import {loadDevelopmentSettings} from './settings.js';
 import {startSmtpSink} from './smtpSink.js';
 import {generateWalletCredentials} from './walletCredentials.js';
@@ -22,6 +23,7 @@ await runEntryPoint(async () => {
   if (!(await hasDatabase(settings.DATABASE_URL))) {
     await createDatabase(settings.DATABASE_URL);
   }
+  await assertDevelopmentDatabase(settings.DATABASE_URL);
   await migrateDatabase(settings.DATABASE_URL);
 
   const configuredCredentials = loadWalletCredentials(settings);
