@@ -20,11 +20,17 @@ import {TextField} from './TextField';
 const MIN_DECORATED_WIDTH = 330;
 const BRAND_LABELS: Record<string, string> = {'american-express': 'Amex'};
 
+interface CardFieldsProps {
+  isDisabled: boolean;
+  /** False for a buyer's card, which the clerk's phone must not offer to save. */
+  hasAutofill: boolean;
+}
+
 /**
  * The card inputs of the enclosing FormProvider, whose values hold a CardText
  * under `card`. Focus advances when a field is complete.
  */
-export function CardFields({isDisabled = false}: {isDisabled?: boolean}) {
+export function CardFields({isDisabled, hasAutofill}: CardFieldsProps) {
   const {t} = useTranslation();
   const {control, setFocus} = useFormContext<{card: CardText}>();
   const numberText = useWatch({control, name: 'card.number'});
@@ -49,7 +55,7 @@ export function CardFields({isDisabled = false}: {isDisabled?: boolean}) {
         label={joinDetails(t('payments.card.number'), isNarrow ? brand : null)}
         placeholder={t('payments.card.numberPlaceholder')}
         icon={isNarrow ? undefined : 'card'}
-        autoComplete="cc-number"
+        autoComplete={hasAutofill ? 'cc-number' : 'off'}
         formatText={formatCardNumber}
         onChangeText={text => {
           if (isCardNumberComplete(text)) {
@@ -64,7 +70,7 @@ export function CardFields({isDisabled = false}: {isDisabled?: boolean}) {
           name="card.expiry"
           label={t('payments.card.expiry')}
           placeholder={t('payments.card.expiryPlaceholder')}
-          autoComplete="cc-exp"
+          autoComplete={hasAutofill ? 'cc-exp' : 'off'}
           formatText={formatCardExpiry}
           onChangeText={text => {
             if (parseCardExpiry(text)) {
@@ -80,7 +86,7 @@ export function CardFields({isDisabled = false}: {isDisabled?: boolean}) {
           placeholder={t('payments.card.securityCodePlaceholder', {
             digitCount: getSecurityCodeLength(numberText),
           })}
-          autoComplete="cc-csc"
+          autoComplete={hasAutofill ? 'cc-csc' : 'off'}
           secureTextEntry
           formatText={formatSecurityCode}
           className="flex-1"

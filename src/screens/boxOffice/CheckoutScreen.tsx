@@ -50,7 +50,7 @@ function PaymentFields({totalCents, isDisabled}: PaymentFieldsProps) {
       {method === 'cash' ? (
         <CashFields totalCents={totalCents} isDisabled={isDisabled} />
       ) : (
-        <CardFields isDisabled={isDisabled} />
+        <CardFields isDisabled={isDisabled} hasAutofill={false} />
       )}
     </>
   );

@@ -169,6 +169,17 @@ describe('checkout', () => {
     });
   });
 
+  it.each(['Card number', 'Expires', 'Security code'])(
+    "keeps the clerk's autofill away from %s",
+    async label => {
+      await launchIntoCheckout();
+
+      await pressControl('Card', 'radio');
+
+      expect(screen.getByLabelText(label)).toHaveProp('autoComplete', 'off');
+    },
+  );
+
   it('sends no card after a switch back to cash', async () => {
     const {api} = await launchIntoCheckout();
     await pressControl('Card', 'radio');

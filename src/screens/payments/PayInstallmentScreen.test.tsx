@@ -302,3 +302,12 @@ it('closes when the user confirms leaving', async () => {
 
   expect(screen.queryByText('Leave without paying?')).toBeNull();
 });
+
+it("offers the fan's saved cards", async () => {
+  await openSheet(SUCCEEDED);
+
+  expect(screen.getByLabelText('Card number')).toHaveProp(
+    'autoComplete',
+    'cc-number',
+  );
+});

@@ -128,7 +128,7 @@ export function InstallmentFormSheet({plan}: {plan: Plan}) {
           </>
         }>
         <AmountFields plan={plan} isDisabled={isBusy} />
-        <CardFields isDisabled={isBusy} />
+        <CardFields isDisabled={isBusy} hasAutofill />
       </Sheet>
     </FormProvider>
   );
