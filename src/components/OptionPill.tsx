@@ -1,7 +1,5 @@
 import {clsx} from 'clsx';
 import {AppText} from './AppText';
-import {Icon} from './Icon';
-import type {IconName} from './icons';
 import {Touchable} from './Touchable';
 
 const unselectedClasses = {
@@ -15,9 +13,8 @@ interface OptionPillProps {
   onSelect: () => void;
   /** The fill while unselected. */
   variant?: keyof typeof unselectedClasses;
-  icon?: IconName;
   isDisabled?: boolean;
-  /** Sets the width and the side padding. */
+  /** Sets the width and the padding. */
   className: string;
 }
 
@@ -27,11 +24,9 @@ export function OptionPill({
   isSelected,
   onSelect,
   variant = 'surface',
-  icon,
   isDisabled = false,
   className,
 }: OptionPillProps) {
-  const color = isSelected ? 'inverse' : 'foreground';
   return (
     <Touchable
       role="radio"
@@ -39,12 +34,14 @@ export function OptionPill({
       disabled={isDisabled}
       onPress={onSelect}
       className={clsx(
-        'min-h-11 flex-row items-center justify-center gap-2 rounded-full py-1',
+        'min-h-11 items-center justify-center rounded-full',
         isSelected ? 'bg-foreground' : unselectedClasses[variant],
         className,
       )}>
-      {icon && <Icon name={icon} color={color} />}
-      <AppText weight="semibold" color={color} className="shrink text-center">
+      <AppText
+        weight="semibold"
+        color={isSelected ? 'inverse' : 'foreground'}
+        className="text-center">
         {label}
       </AppText>
     </Touchable>

@@ -27,6 +27,11 @@ export function isEventPast(event: SchoolEvent, now: number): boolean {
   return now - getStartTime(event) >= PAST_AFTER_MS;
 }
 
+/** Whether a ticket for event can still be used, now or later. */
+export function canAdmitFans(event: SchoolEvent, now: number): boolean {
+  return event.status !== 'cancelled' && !isEventPast(event, now);
+}
+
 /** The live event, or else the earliest scheduled event that has not started. */
 export function findNextEvent(
   events: SchoolEvent[],

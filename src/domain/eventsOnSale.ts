@@ -1,13 +1,8 @@
-import {compareByStartTime, isEventPast} from './events';
+import {canAdmitFans, compareByStartTime} from './events';
 import type {SchoolEvent} from './models';
 
 function isEventOnSale(event: SchoolEvent, now: number): boolean {
-  return (
-    event.home &&
-    event.status !== 'cancelled' &&
-    event.status !== 'final' &&
-    !isEventPast(event, now)
-  );
+  return event.home && event.status !== 'final' && canAdmitFans(event, now);
 }
 
 /** Earliest first. Postponed events come last, because their dates are stale. */

@@ -1,4 +1,4 @@
-import {isEventPast} from './events';
+import {canAdmitFans} from './events';
 import type {School, SchoolEvent, TicketWallet} from './models';
 import {groupTicketsByEvent} from './ticketGroups';
 
@@ -14,9 +14,7 @@ export function listTicketedGames(
   now: number,
 ): TicketedGame[] {
   return groupTicketsByEvent(wallet)
-    .filter(
-      ({event}) => event.status !== 'cancelled' && !isEventPast(event, now),
-    )
+    .filter(({event}) => canAdmitFans(event, now))
     .map(({event, school, tickets}) => ({
       event,
       school,

@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import {CardSegment} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
-import {ErrorState} from '../../components/ErrorState';
 import {EventStatusChip} from '../../components/EventStatusChip';
 import {EventSummary} from '../../components/EventSummary';
 import {Icon} from '../../components/Icon';
@@ -11,6 +10,7 @@ import {PullToRefresh} from '../../components/PullToRefresh';
 import {Screen} from '../../components/Screen';
 import {SectionLabel} from '../../components/SectionLabel';
 import {Skeleton, SkeletonRows} from '../../components/Skeleton';
+import {SyncPlaceholder} from '../../components/SyncPlaceholder';
 import {TopBar} from '../../components/TopBar';
 import {Touchable} from '../../components/Touchable';
 import {listEventsOnSale} from '../../domain/eventsOnSale';
@@ -26,39 +26,36 @@ import {OfflineNotice} from './components/OfflineNotice';
 
 function EmptyEventList() {
   const {t} = useTranslation();
-  const {data: events, isOffline, isSyncing, sync} = useEvents();
-  if (events) {
-    return (
-      <EmptyState
-        illustration={<IconDisc icon="calendarRemove" size={96} />}
-        title={t('boxOffice.events.emptyTitle')}
-        message={t('boxOffice.events.emptyMessage')}
-        action={{
-          label: t('boxOffice.refresh'),
-          icon: 'refresh',
-          isLoading: isSyncing,
-          onPress: sync,
-        }}
-      />
-    );
-  }
-  if (isOffline) {
-    return (
-      <ErrorState
-        title={t('boxOffice.events.errorTitle')}
-        message={t('common.errors.noResponse')}
-        isRetrying={isSyncing}
-        onRetry={sync}
-      />
-    );
-  }
+  const schedule = useEvents();
   return (
-    <>
-      <SectionLabel label={t('boxOffice.events.heading')} />
-      <Skeleton>
-        <SkeletonRows rowCount={4} />
-      </Skeleton>
-    </>
+    <SyncPlaceholder
+      state={schedule}
+      empty={
+        <EmptyState
+          illustration={<IconDisc icon="calendarRemove" size={96} />}
+          title={t('boxOffice.events.emptyTitle')}
+          message={t('boxOffice.events.emptyMessage')}
+          action={{
+            label: t('boxOffice.refresh'),
+            icon: 'refresh',
+            isLoading: schedule.isSyncing,
+            onPress: schedule.sync,
+          }}
+        />
+      }
+      errorText={{
+        title: t('boxOffice.events.errorTitle'),
+        message: t('common.errors.noResponse'),
+      }}
+      skeleton={
+        <>
+          <SectionLabel label={t('boxOffice.events.heading')} />
+          <Skeleton>
+            <SkeletonRows rowCount={4} />
+          </Skeleton>
+        </>
+      }
+    />
   );
 }
 

@@ -1,10 +1,8 @@
-import {clsx} from 'clsx';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
+import {OptionPill} from '../../../components/OptionPill';
 import {TextField} from '../../../components/TextField';
-import {Touchable} from '../../../components/Touchable';
 import {getQuickAmounts} from '../../../domain/cash';
 import {
   formatCents,
@@ -65,24 +63,18 @@ export function CashFields({totalCents, isDisabled}: CashFieldsProps) {
         aria-label={t('boxOffice.checkout.quickAmounts')}
         className="mb-3.5 mt-1 flex-row flex-wrap gap-2">
         {[totalCents, ...getQuickAmounts(totalCents)].map(cents => (
-          <Touchable
+          <OptionPill
             key={cents}
-            role="radio"
-            aria-checked={cents === tenderedCents}
-            disabled={isDisabled}
-            onPress={() => selectAmount(cents)}
-            className={clsx(
-              'min-h-11 min-w-16 grow items-center justify-center rounded-full px-3',
-              cents === tenderedCents ? 'bg-foreground' : 'bg-surface',
-            )}>
-            <AppText
-              weight="semibold"
-              color={cents === tenderedCents ? 'inverse' : 'foreground'}>
-              {cents === totalCents
+            label={
+              cents === totalCents
                 ? t('boxOffice.checkout.exact')
-                : formatCentsCompact(cents)}
-            </AppText>
-          </Touchable>
+                : formatCentsCompact(cents)
+            }
+            isSelected={cents === tenderedCents}
+            isDisabled={isDisabled}
+            onSelect={() => selectAmount(cents)}
+            className="min-w-16 grow px-3"
+          />
         ))}
       </View>
       {tenderedCents !== undefined && (
