@@ -1,7 +1,5 @@
 import {expect, test} from '../support';
 
-test.use({scenarioOptions: {schoolName: 'Riverton State'}});
-
 test('schedule', async ({capture, device, page, scenario}) => {
   await device.launch({email: scenario.emails.fan});
   await page.getByRole('tab', {name: 'Schedule'}).click();

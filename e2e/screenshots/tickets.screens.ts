@@ -1,12 +1,25 @@
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 import {expect, test} from '../support';
 
 const DAY_MS = 86_400_000;
 
-test.use({scenarioOptions: {schoolName: 'Riverton State'}});
+/** The list is virtualised, so a distant row exists only after scrolling. */
+async function scrollToButton(page: Page, name: RegExp): Promise<Locator> {
+  const button = page.getByRole('button', {name}).first();
+  await expect(async () => {
+    if (!(await button.isVisible())) {
+      await page
+        .getByRole('button', {name: /^(Season|Single|Tailgate)/})
+        .last()
+        .scrollIntoViewIfNeeded();
+    }
+    await expect(button).toBeVisible({timeout: 500});
+  }).toPass();
+  return button;
+}
 
 async function pressListButton(page: Page, name: RegExp): Promise<void> {
-  await page.getByRole('button', {name}).first().click();
+  await (await scrollToButton(page, name)).click();
 }
 
 async function closeTicket(page: Page): Promise<void> {
@@ -18,7 +31,7 @@ test('ticket list', async ({capture, devApi, device, page, scenario}) => {
   await expect(page.getByText('Ready offline')).toBeVisible();
   await capture('tickets');
 
-  await page.getByText('Payment due').last().waitFor();
+  await scrollToButton(page, /Payment due/);
   const pastGames = page.getByRole('button', {name: /Past games/});
   await capture('tickets-end', {
     prepare: () => pastGames.evaluate(element => element.scrollIntoView()),
