@@ -1,4 +1,4 @@
-const BATCH_SIZE = 2000;
+export const BATCH_SIZE = 2000;
 const MAXIMUM_NUMBER_ATTEMPTS = 20;
 
 /** Splits `rows` so that no statement or synchronous step grows with the input. */

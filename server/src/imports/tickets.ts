@@ -1,6 +1,7 @@
 import {groupItemsBy} from '../collections.js';
 import {createId} from '../ids.js';
-import {recordPurchases} from '../purchases/service.js';
+import {insertPurchases} from '../purchases/service.js';
+import {reserveCapacity} from '../ticketTypes/capacity.js';
 import {
   lockSchool,
   reportIgnoredColumns,
@@ -89,7 +90,7 @@ async function issueOrders(
   fileOrders: FileOrder[],
 ): Promise<void> {
   const orders = fileOrders.map(order => ({...order, orderId: createId()}));
-  await recordPurchases(
+  await insertPurchases(
     context.transaction,
     context,
     schoolId,
@@ -146,6 +147,11 @@ export async function importTickets(
     );
     await saveInBatches(context, 'orders', newOrders, batch =>
       issueOrders(context, schoolId, importId, batch),
+    );
+    // Last, because sales of these types wait from here until the commit.
+    await reserveCapacity(
+      transaction,
+      newRows.map(({type, quantity}) => ({ticketTypeId: type.id, quantity})),
     );
   }
   const issuedCount = countTickets(newRows);

@@ -68,9 +68,9 @@ function describeOrderContents(
 
 /**
  * Records each purchase as a completed order with its buyer, tickets and plan,
- * and takes the capacity. The result has the order of `purchases`.
+ * without taking the capacity. The result has the order of `purchases`.
  */
-export async function recordPurchases(
+export async function insertPurchases(
   transaction: Transaction,
   dependencies: TicketingDependencies,
   schoolId: string,
@@ -118,10 +118,6 @@ export async function recordPurchases(
       })),
     ),
   );
-  await reserveCapacity(
-    transaction,
-    orders.flatMap(order => order.items),
-  );
 
   const planIdByOrderId = new Map(plans.map(plan => [plan.orderId, plan.id]));
   const ticketsByOrderId = groupItemsBy(tickets, ticket => ticket.orderId);
@@ -131,4 +127,26 @@ export async function recordPurchases(
     planId: planIdByOrderId.get(orderId) ?? null,
     tickets: ticketsByOrderId.get(orderId) ?? [],
   }));
+}
+
+/** Calls `insertPurchases`, and takes the capacity. */
+export async function recordPurchases(
+  transaction: Transaction,
+  dependencies: TicketingDependencies,
+  schoolId: string,
+  purchases: Purchase[],
+): Promise<RecordedPurchase[]> {
+  const records = await insertPurchases(
+    transaction,
+    dependencies,
+    schoolId,
+    purchases,
+  );
+  await reserveCapacity(
+    transaction,
+    purchases.flatMap(({tickets}) =>
+      tickets.map(({ticketTypeId}) => ({ticketTypeId, quantity: 1})),
+    ),
+  );
+  return records;
 }
