@@ -12,7 +12,7 @@ ed.hashes.sha512 = sha512;
 const PAYLOAD_PATTERN =
   /^(([A-Za-z0-9]{16})\.([A-Za-z0-9]{16})\.\d{1,12})\.([\w-]{85}[AQgw])$/;
 
-export interface TicketClaim {
+interface TicketClaim {
   ticketId: string;
   eventId: string;
 }

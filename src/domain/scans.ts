@@ -1,4 +1,4 @@
-import {compareByStartTime, isEventPast} from './events';
+import {canAdmitFans, compareByStartTime} from './events';
 import type {ApiSchemas, SchoolEvent} from './models';
 
 export type Scan = ApiSchemas['Scan'];
@@ -37,14 +37,6 @@ export function listScannableEvents(
   now: number,
 ): SchoolEvent[] {
   return events
-    .filter(
-      event =>
-        event.home && event.status !== 'cancelled' && !isEventPast(event, now),
-    )
+    .filter(event => event.home && canAdmitFans(event, now))
     .sort(compareByStartTime);
-}
-
-/** Drops the spaces, dashes and other marks that a number is written with. */
-export function extractDigits(text: string): string {
-  return text.replace(/\D/g, '');
 }

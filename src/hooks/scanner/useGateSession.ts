@@ -6,7 +6,7 @@ import type {ManifestState} from '../../store/scanner/ManifestSync';
 import {usePlatform} from '../app/useRuntime';
 import {useScannerDependencies} from './useScannerDependencies';
 
-export interface GateSession {
+interface GateSession {
   event: SchoolEvent;
   scanner: GateScanner;
 }

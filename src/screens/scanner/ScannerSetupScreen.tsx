@@ -4,24 +4,54 @@ import {FlatList, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {ErrorState} from '../../components/ErrorState';
 import {IconDisc} from '../../components/IconDisc';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {PullToRefresh} from '../../components/PullToRefresh';
 import {Screen} from '../../components/Screen';
 import {Skeleton, SkeletonRows} from '../../components/Skeleton';
+import {SyncPlaceholder} from '../../components/SyncPlaceholder';
 import {TopBar} from '../../components/TopBar';
 import {findNextEvent} from '../../domain/events';
 import {listGates, listScannableEvents} from '../../domain/scans';
 import {useBottomPadding} from '../../hooks/app/useBottomPadding';
 import {useNow} from '../../hooks/app/useNow';
 import {useDownloadedEventIds} from '../../hooks/scanner/useDownloadedEventIds';
-import {useScanQueue} from '../../hooks/scanner/useScanQueue';
 import {useEvents} from '../../hooks/schedule/useEvents';
 import {useSession} from '../../hooks/session/useSession';
 import type {ScannerScreenProps} from '../../navigation/ScannerNavigator';
 import {EventOption} from './components/EventOption';
 import {UnsyncedBanner} from './components/UnsyncedBanner';
+
+function EventsPlaceholder() {
+  const {t} = useTranslation();
+  const {school} = useSession();
+  const schedule = useEvents();
+  return (
+    <SyncPlaceholder
+      state={schedule}
+      empty={
+        <EmptyState
+          illustration={<IconDisc icon="calendar" size={96} />}
+          title={t('scanner.setup.empty.title')}
+          message={t('scanner.setup.empty.message', {school: school.name})}
+          action={{
+            label: t('scanner.setup.empty.action'),
+            isLoading: schedule.isSyncing,
+            onPress: schedule.sync,
+          }}
+        />
+      }
+      errorText={t('scanner.setup.notLoaded', {returnObjects: true})}
+      skeleton={
+        <Skeleton>
+          <SkeletonRows rowCount={2} />
+          <SkeletonRows rowCount={1} />
+          <SkeletonRows rowCount={1} />
+        </Skeleton>
+      }
+    />
+  );
+}
 
 export function ScannerSetupScreen({
   navigation,
@@ -30,8 +60,7 @@ export function ScannerSetupScreen({
   const {school} = useSession();
   const now = useNow();
   const paddingBottom = useBottomPadding();
-  const queue = useScanQueue().data;
-  const {data, snapshot, isOffline, isSyncing, sync} = useEvents();
+  const {data, snapshot, isOffline, sync} = useEvents();
   const events = listScannableEvents(data ?? [], now);
   const downloadedIds = useDownloadedEventIds(events.map(({id}) => id));
 
@@ -44,37 +73,6 @@ export function ScannerSetupScreen({
   const gates = event ? listGates(event) : [];
   const gate =
     gates.length === 1 ? gates[0] : gates.find(name => name === chosenGate);
-
-  function renderEmptyContent() {
-    if (snapshot) {
-      return (
-        <EmptyState
-          illustration={<IconDisc icon="calendar" size={96} />}
-          title={t('scanner.setup.empty.title')}
-          message={t('scanner.setup.empty.message', {school: school.name})}
-          action={{
-            label: t('scanner.setup.empty.action'),
-            isLoading: isSyncing,
-            onPress: sync,
-          }}
-        />
-      );
-    }
-    return isOffline ? (
-      <ErrorState
-        title={t('scanner.setup.notLoaded.title')}
-        message={t('scanner.setup.notLoaded.message')}
-        isRetrying={isSyncing}
-        onRetry={sync}
-      />
-    ) : (
-      <Skeleton>
-        <SkeletonRows rowCount={2} />
-        <SkeletonRows rowCount={1} />
-        <SkeletonRows rowCount={1} />
-      </Skeleton>
-    );
-  }
 
   const header = (
     <View className="pt-2">
@@ -93,7 +91,7 @@ export function ScannerSetupScreen({
           timezone={school.timezone}
         />
       )}
-      {queue && <UnsyncedBanner queue={queue} />}
+      <UnsyncedBanner />
     </View>
   );
 
@@ -117,7 +115,7 @@ export function ScannerSetupScreen({
           />
         )}
         ListHeaderComponent={header}
-        ListEmptyComponent={renderEmptyContent()}
+        ListEmptyComponent={<EventsPlaceholder />}
         refreshControl={<PullToRefresh onRefresh={sync} />}
         contentContainerClassName="grow px-gutter"
       />

@@ -6,7 +6,8 @@ import {Button} from '../../components/Button';
 import {FieldError} from '../../components/FieldError';
 import {InputBox} from '../../components/InputBox';
 import {Sheet} from '../../components/Sheet';
-import {extractDigits, TICKET_NUMBER_LENGTH} from '../../domain/scans';
+import {extractDigits} from '../../domain/digits';
+import {TICKET_NUMBER_LENGTH} from '../../domain/scans';
 import {getScanVerdict} from '../../domain/scanVerdict';
 import {useIsConnected} from '../../hooks/app/useRuntime';
 import {
@@ -34,7 +35,7 @@ export function TicketLookupSheet({
   const ticket = isComplete ? manifest.findTicketByNumber(digits) : undefined;
   const verdict = ticket && getScanVerdict({ticketId: ticket.id}, manifest);
 
-  function getErrorMessage(): string | undefined {
+  function getLookupError(): string | undefined {
     if (digits.length > TICKET_NUMBER_LENGTH) {
       return t('scanner.lookup.tooLong');
     }
@@ -66,7 +67,7 @@ export function TicketLookupSheet({
     }
   }
 
-  const errorMessage = getErrorMessage();
+  const errorMessage = getLookupError();
   return (
     <Sheet
       title={t('scanner.lookup.title')}

@@ -17,7 +17,7 @@ export interface LabelContext {
   events: SchoolEvent[];
 }
 
-export interface VerdictLabels {
+interface VerdictLabels {
   /** The ticket's kind for an admission; otherwise the reason. */
   title: string;
   detail: string;

@@ -8,6 +8,7 @@ import {
   type ScanInput,
   type Verdict,
 } from '../../domain/scanVerdict';
+import {createSerialQueue} from '../../domain/serialQueue';
 import {requestLiveCheck} from '../../services/scans';
 import {ManifestSync} from './ManifestSync';
 import type {ScannerDependencies} from './scanUpload';
@@ -21,7 +22,7 @@ export interface ScanOutcome {
   isSaved: boolean;
 }
 
-export interface GateScannerState {
+interface GateScannerState {
   /** The outcome that covers the screen. */
   shownOutcome: ScanOutcome | null;
   lastOutcome: ScanOutcome | null;
@@ -39,7 +40,7 @@ export class GateScanner {
     lastOutcome: null,
   }));
   private readonly codesInView = new CodesInView();
-  private lastTask: Promise<unknown> = Promise.resolve();
+  private readonly enqueueTask = createSerialQueue();
   private liveCheckFailedAt = -Infinity;
 
   constructor(
@@ -57,7 +58,7 @@ export class GateScanner {
       return;
     }
     this.codesInView.addCode(qrText, now);
-    await this.runInOrder(async () => {
+    await this.enqueueTask(async () => {
       const isSaved =
         !this.isAwaitingTap() && (await this.processScan({qrText}));
       if (!isSaved) {
@@ -69,7 +70,7 @@ export class GateScanner {
 
   /** Scans a ticket that staff found by its number. */
   async admitTicket(ticketId: string): Promise<void> {
-    await this.runInOrder(() => this.processScan({ticketId}));
+    await this.enqueueTask(() => this.processScan({ticketId}));
   }
 
   dismissOutcome(outcome: ScanOutcome): void {
@@ -81,11 +82,6 @@ export class GateScanner {
   private isAwaitingTap(): boolean {
     const {shownOutcome} = this.store.getState();
     return shownOutcome !== null && !isAdmitted(shownOutcome);
-  }
-
-  private runInOrder(task: () => Promise<unknown>): Promise<unknown> {
-    this.lastTask = this.lastTask.then(task, task);
-    return this.lastTask;
   }
 
   /**

@@ -7,6 +7,7 @@ import {Chip} from '../../../components/Chip';
 import {EventStatusChip} from '../../../components/EventStatusChip';
 import {EventSummary} from '../../../components/EventSummary';
 import {Icon} from '../../../components/Icon';
+import {OptionPill} from '../../../components/OptionPill';
 import {Perforation} from '../../../components/Perforation';
 import {Touchable} from '../../../components/Touchable';
 import type {SchoolEvent} from '../../../domain/models';
@@ -24,32 +25,6 @@ interface EventOptionProps {
   selectedGate: string | undefined;
   onSelect: () => void;
   onSelectGate: (gate: string) => void;
-}
-
-interface GateOptionProps {
-  gate: string;
-  isSelected: boolean;
-  onSelect: () => void;
-}
-
-function GateOption({gate, isSelected, onSelect}: GateOptionProps) {
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={onSelect}
-      className={clsx(
-        'min-h-11 max-w-full grow items-center justify-center rounded-full px-4 py-2',
-        isSelected ? 'bg-foreground' : 'bg-surface-muted',
-      )}>
-      <AppText
-        weight="semibold"
-        color={isSelected ? 'inverse' : 'foreground'}
-        className="text-center">
-        {formatGate(gate)}
-      </AppText>
-    </Touchable>
-  );
 }
 
 /** A game to scan for. The selected one opens to show its gates. */
@@ -111,9 +86,11 @@ export function EventOption({
             aria-label={t('scanner.setup.yourGate')}
             className="flex-row flex-wrap gap-2 pb-4">
             {listGates(event).map(gate => (
-              <GateOption
+              <OptionPill
                 key={gate}
-                gate={gate}
+                label={formatGate(gate)}
+                variant="secondary"
+                className="max-w-full grow px-4 py-2"
                 isSelected={gate === selectedGate}
                 onSelect={() => onSelectGate(gate)}
               />

@@ -1,13 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import {Banner} from '../../../components/Banner';
-import type {ScanQueue} from '../../../store/scanner/ScanQueue';
-import {formatCount} from '../scannerLabels';
+import {useUnsyncedScanCount} from '../../../hooks/scanner/useUnsyncedScanCount';
 
 /** Renders nothing while every scan is uploaded. */
-export function UnsyncedBanner({queue}: {queue: ScanQueue}) {
+export function UnsyncedBanner() {
   const {t} = useTranslation();
-  const count = useStore(queue.store, state => state.unsyncedCount);
+  const count = useUnsyncedScanCount();
   if (count === 0) {
     return null;
   }
@@ -15,10 +13,7 @@ export function UnsyncedBanner({queue}: {queue: ScanQueue}) {
     <Banner
       tone="single"
       icon="upload"
-      title={t('scanner.setup.unsynced', {
-        count,
-        formattedCount: formatCount(count),
-      })}
+      title={t('scanner.setup.unsynced', {count})}
       message={t('scanner.setup.unsyncedMessage')}
       className="mb-3.5"
     />
