@@ -1,7 +1,7 @@
 import 'intl-pluralrules';
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
-import translation from '../../translations/en';
+import translation from '../../translations/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
