@@ -6,7 +6,7 @@ import type {StaffRole} from '../roles/schemas.js';
 /**
  * Who may call a route. A staff role requires a session and is published as
  * `x-staff-role`; the handler checks it with `requireEventRole` or
- * `requireSchoolRole`, because only the handler knows the school.
+ * `requireRoleAtSchools`, because only the handler knows the school.
  */
 export type Access = 'public' | 'user' | StaffRole;
 

@@ -74,14 +74,3 @@ export async function setOrderStatus(
     status,
   ]);
 }
-
-export async function isSellerAtAnySchool(
-  database: Queryable,
-  userId: string,
-): Promise<boolean> {
-  const {rows} = await database.query(
-    `SELECT 1 FROM staff_roles WHERE user_id = $1 AND role = 'boxoffice' LIMIT 1`,
-    [userId],
-  );
-  return rows.length > 0;
-}

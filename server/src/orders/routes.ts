@@ -3,7 +3,7 @@ import type {Dependencies} from '../dependencies.js';
 import {defineRoute, type Route} from '../http/route.js';
 import {clientIdSchema, idParamsSchema} from '../http/schemas.js';
 import {createDeclineError} from '../payments/errors.js';
-import {requireEventRole, requireSchoolRole} from '../roles/service.js';
+import {requireEventRole, requireRoleAtSchools} from '../roles/service.js';
 import {listEventTicketTypes} from '../ticketTypes/queries.js';
 import {getOrder} from './queries.js';
 import {getSale} from './sales.js';
@@ -35,7 +35,7 @@ async function getSellerOrder(
   orderId: string,
 ): Promise<Order> {
   const {order, schoolId} = await getOrder(pool, orderId);
-  await requireSchoolRole(pool, staffUserId, schoolId, 'boxoffice');
+  await requireRoleAtSchools(pool, staffUserId, [schoolId], 'boxoffice');
   return order;
 }
 

@@ -61,7 +61,7 @@ const orderItemSchema = z.object({
   unitPriceCents: z.int(),
 });
 
-export const orderSchema = z
+const orderSchema = z
   .object({
     id: z.string(),
     number: z.string().meta({description: 'Unique per school.'}),

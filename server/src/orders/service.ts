@@ -8,12 +8,12 @@ import {createIdempotencyConflictError} from '../payments/errors.js';
 import {closePaymentIfUnknown} from '../payments/idempotency.js';
 import {processPayment} from '../payments/service.js';
 import {createOrders, type NewOrder} from '../purchases/orders.js';
+import {requireRoleAtSchools} from '../roles/service.js';
 import {reserveCapacity} from '../ticketTypes/capacity.js';
 import {listEventTicketTypes} from '../ticketTypes/queries.js';
 import {findOrCreateUser} from '../users/queries.js';
 import {fulfillOrder, orderPayable} from './fulfillment.js';
 import {priceOrder} from './pricing.js';
-import {isSellerAtAnySchool} from './queries.js';
 import type {OrderRequest} from './schemas.js';
 
 /** A request whose seller has the boxoffice role at the event's school. */
@@ -101,8 +101,6 @@ export async function closeUnknownOrder(
   staffUserId: string,
   orderId: string,
 ): Promise<void> {
-  if (!(await isSellerAtAnySchool(pool, staffUserId))) {
-    throw new ApiError(403, 'forbidden', 'The boxoffice role is required');
-  }
+  await requireRoleAtSchools(pool, staffUserId, [], 'boxoffice');
   await closePaymentIfUnknown(pool, orderPayable.kind, orderId);
 }

@@ -1,6 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 import moment from 'moment-timezone';
 import {getRequiredValue} from '../collections.js';
+import {formatEventName} from '../events/eventName.js';
 import type {Event} from '../events/schemas.js';
 import {html, renderEmailHtml, type Html} from '../mail/html.js';
 import type {MailAttachment, MailMessage} from '../mail/mailer.js';
@@ -37,7 +38,7 @@ function createTicketBlock(
       ? 'Postponed, new date to come'
       : moment.tz(event.startsAt, timezone).format('ddd, MMM D · h:mm A z');
   return {
-    title: `${event.sport} vs ${event.opponent}`,
+    title: formatEventName(event),
     details: [
       startTime,
       [event.venue, ticket.gate].filter(Boolean).join(' · '),

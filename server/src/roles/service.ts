@@ -11,24 +11,29 @@ export interface RoleAssignment {
   role: StaffRole;
 }
 
-/** Throws 403 unless the user has `role` at the school. */
-export async function requireSchoolRole(
+/**
+ * Throws 403 unless the user has `role` at each of `schoolIds`. With no
+ * `schoolIds`, the role at any school suffices.
+ */
+export async function requireRoleAtSchools(
   database: Queryable,
   userId: string,
-  schoolId: string,
+  schoolIds: string[],
   role: StaffRole,
 ): Promise<void> {
-  const {rowCount} = await database.query({
-    name: 'find-staff-role',
-    text: `SELECT 1 FROM staff_roles
-           WHERE user_id = $1 AND school_id = $2 AND role = $3`,
-    values: [userId, schoolId, role],
+  const {rows} = await database.query<{schoolId: string}>({
+    name: 'list-role-schools',
+    text: `SELECT school_id AS "schoolId" FROM staff_roles
+           WHERE user_id = $1 AND role = $2`,
+    values: [userId, role],
   });
-  if (!rowCount) {
+  const grantedIds = new Set(rows.map(row => row.schoolId));
+  const missingId = schoolIds.find(schoolId => !grantedIds.has(schoolId));
+  if (missingId !== undefined || grantedIds.size === 0) {
     throw new ApiError(
       403,
       'forbidden',
-      `The ${role} role at school ${schoolId} is required`,
+      `The ${role} role at ${missingId ? `school ${missingId}` : 'a school'} is required`,
     );
   }
 }
@@ -41,7 +46,7 @@ export async function requireEventRole(
   role: StaffRole,
 ): Promise<EventRecord> {
   const event = await getEvent(database, eventId);
-  await requireSchoolRole(database, userId, event.schoolId, role);
+  await requireRoleAtSchools(database, userId, [event.schoolId], role);
   return event;
 }
 

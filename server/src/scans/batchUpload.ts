@@ -1,15 +1,13 @@
-import {ApiError} from '../apiError.js';
 import {DAY_MS} from '../clock.js';
-import type {Queryable} from '../database/pool.js';
 import {runInTransaction, type Transaction} from '../database/transaction.js';
 import type {Dependencies} from '../dependencies.js';
+import {requireRoleAtSchools} from '../roles/service.js';
 import {resolveAdmissions} from './admissions.js';
 import {
   findEventSchoolIds,
   findScans,
   flagScans,
   insertNewScans,
-  listGateSchoolIds,
   lockTickets,
   markTicketsUsed,
   type LockedTicket,
@@ -29,25 +27,6 @@ function correctScanTime(scan: Scan, sentAt: string, now: Date): Date {
   const ageMs = Date.parse(sentAt) - Date.parse(scan.scannedAt);
   const isPossible = ageMs >= 0 && ageMs <= MAXIMUM_SCAN_AGE_MS;
   return isPossible ? new Date(now.getTime() - ageMs) : now;
-}
-
-/** Throws 403 unless the user is gate staff, at each of `schoolIds` too. */
-async function requireGateRoles(
-  database: Queryable,
-  userId: string,
-  schoolIds: string[],
-): Promise<void> {
-  const gateSchoolIds = await listGateSchoolIds(database, userId);
-  if (
-    gateSchoolIds.length === 0 ||
-    schoolIds.some(schoolId => !gateSchoolIds.includes(schoolId))
-  ) {
-    throw new ApiError(
-      403,
-      'forbidden',
-      "The gate role at the school of each scan's event is required",
-    );
-  }
 }
 
 /** Returns what is now stored under each id of `scans`. */
@@ -107,7 +86,12 @@ export async function recordScanBatch(
   const schoolIdByEventId = await findEventSchoolIds(pool, [
     ...new Set(wellFormedScans.map(scan => scan.eventId)),
   ]);
-  await requireGateRoles(pool, staffUserId, [...schoolIdByEventId.values()]);
+  await requireRoleAtSchools(
+    pool,
+    staffUserId,
+    [...schoolIdByEventId.values()],
+    'gate',
+  );
   const scans = wellFormedScans.filter(scan =>
     schoolIdByEventId.has(scan.eventId),
   );

@@ -1,6 +1,7 @@
 import {createPublicKey, verify} from 'node:crypto';
 import {gzipSync} from 'node:zlib';
 import {describe, expect, it} from 'vitest';
+import {encodeCursor} from '../http/cursor.js';
 import {
   createEventFixture,
   createPurchaseFixture,
@@ -12,7 +13,6 @@ import {
 import {createGateFixture, createScanFixture} from '../testing/gateFixtures.js';
 import {createTestContext} from '../testing/testContext.js';
 import {voidTicket} from '../tickets/revocation.js';
-import {encodeCursor} from './manifestCursor.js';
 
 const context = await createTestContext();
 

@@ -1,7 +1,8 @@
 import type {Queryable} from '../database/pool.js';
 import type {Event} from '../events/schemas.js';
+import {encodeCursor} from '../http/cursor.js';
 import {getPublicKey} from '../schools/signingKeys.js';
-import {decodeCursor, encodeCursor} from './manifestCursor.js';
+import {decodeManifestCursor} from './manifestCursor.js';
 import {
   countEventTickets,
   getChangedTickets,
@@ -20,7 +21,9 @@ export async function getManifestPageJson(
   event: Event,
   {cursor: cursorText, limit}: ManifestQuery,
 ): Promise<string> {
-  const cursor = cursorText ? decodeCursor(cursorText) : {syncedSnapshot: null};
+  const cursor = cursorText
+    ? decodeManifestCursor(cursorText)
+    : {syncedSnapshot: null};
   // The snapshot is taken before the tickets are read, so a change between
   // the two is sent twice instead of never.
   const currentSnapshot = await getSnapshotAfter(database, cursor);

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {ApiError} from '../apiError.js';
+import {decodeCursor} from '../http/cursor.js';
 import {idSchema} from '../http/schemas.js';
 
 /** The text form of `pg_snapshot`. PostgreSQL checks the order of its values. */
@@ -33,16 +34,10 @@ export function createInvalidCursorError(): ApiError {
   );
 }
 
-export function encodeCursor(cursor: ManifestCursor): string {
-  return Buffer.from(JSON.stringify(cursor)).toString('base64url');
-}
-
-export function decodeCursor(text: string): ManifestCursor {
-  try {
-    return cursorSchema.parse(
-      JSON.parse(Buffer.from(text, 'base64url').toString()),
-    );
-  } catch {
+export function decodeManifestCursor(text: string): ManifestCursor {
+  const cursor = decodeCursor(text, cursorSchema);
+  if (!cursor) {
     throw createInvalidCursorError();
   }
+  return cursor;
 }

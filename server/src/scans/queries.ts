@@ -108,16 +108,3 @@ export async function findEventSchoolIds(
   );
   return new Map(rows.map(event => [event.id, event.schoolId]));
 }
-
-export async function listGateSchoolIds(
-  database: Queryable,
-  userId: string,
-): Promise<string[]> {
-  const {rows} = await database.query<{schoolId: string}>({
-    name: 'list-gate-school-ids',
-    text: `SELECT school_id AS "schoolId" FROM staff_roles
-           WHERE user_id = $1 AND role = 'gate'`,
-    values: [userId],
-  });
-  return rows.map(row => row.schoolId);
-}

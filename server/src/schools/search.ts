@@ -1,12 +1,9 @@
 import pg from 'pg';
 import type {Queryable} from '../database/pool.js';
+import {encodeCursor} from '../http/cursor.js';
 import {SCHOOL_COLUMNS} from './queries.js';
 import type {School} from './schemas.js';
-import {
-  decodeSearchCursor,
-  encodeSearchCursor,
-  type SearchCursor,
-} from './searchCursor.js';
+import {decodeSearchCursor, type SearchCursor} from './searchCursor.js';
 import {createTermQueries} from './searchTerms.js';
 
 const PAGE_SIZE = 30;
@@ -155,6 +152,6 @@ export async function searchSchools(
   const lastMatch = matches.length > PAGE_SIZE ? page.at(-1) : undefined;
   return {
     schools: page.map(({school}) => school),
-    nextCursor: lastMatch ? encodeSearchCursor(lastMatch.cursor) : null,
+    nextCursor: lastMatch ? encodeCursor(lastMatch.cursor) : null,
   };
 }

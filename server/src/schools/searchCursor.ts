@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {ApiError} from '../apiError.js';
+import {decodeCursor} from '../http/cursor.js';
 
 /** The position of a page's last school. */
 export interface SearchCursor {
@@ -7,10 +8,6 @@ export interface SearchCursor {
   /** A distance when the search has an origin; otherwise a sort name. */
   sortKey: number | string;
   id: string;
-}
-
-export function encodeSearchCursor(cursor: SearchCursor): string {
-  return Buffer.from(JSON.stringify(cursor)).toString('base64url');
 }
 
 export function decodeSearchCursor(
@@ -22,13 +19,13 @@ export function decodeSearchCursor(
     sortKey: hasOrigin ? z.number() : z.string(),
     id: z.string(),
   });
-  try {
-    return schema.parse(JSON.parse(Buffer.from(text, 'base64url').toString()));
-  } catch {
+  const cursor = decodeCursor(text, schema);
+  if (!cursor) {
     throw new ApiError(
       400,
       'invalid_request',
       'cursor is not a nextCursor of the same search',
     );
   }
+  return cursor;
 }

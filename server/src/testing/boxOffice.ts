@@ -1,14 +1,13 @@
 import type supertest from 'supertest';
 import {createId} from '../ids.js';
 import type {OrderRequest} from '../orders/schemas.js';
-import {getTicketTypes} from '../ticketTypes/queries.js';
-import {getRequiredValue} from '../collections.js';
 import {
   createEventFixture,
   createSchoolFixture,
   createTicketTypeFixture,
   createUniqueEmail,
   createUserFixture,
+  getSoldCount,
   type FixtureContext,
 } from './fixtures.js';
 import {createCard} from './planFixtures.js';
@@ -53,11 +52,6 @@ export async function createBoxOfficeFixture(
     });
   }
 
-  async function getSoldCount(ticketTypeId = type.id): Promise<number> {
-    const typeById = await getTicketTypes(context.pool, [ticketTypeId]);
-    return getRequiredValue(typeById, ticketTypeId).sold;
-  }
-
   async function countRows(table: 'orders' | 'tickets'): Promise<number> {
     const {rowCount} = await context.pool.query(
       `SELECT 1 FROM ${table} WHERE school_id = $1`,
@@ -73,7 +67,7 @@ export async function createBoxOfficeFixture(
     seller,
     createCashOrder,
     createCardOrder,
-    getSoldCount,
+    getSoldCount: (id = type.id) => getSoldCount(context, {id}),
     countRows,
   };
 }

@@ -1,6 +1,6 @@
 import {signInUser} from '../auth/service.js';
 import {DAY_MS} from '../clock.js';
-import {getFirstItem} from '../collections.js';
+import {getFirstItem, getRequiredValue} from '../collections.js';
 import {runInTransaction} from '../database/transaction.js';
 import type {Dependencies} from '../dependencies.js';
 import type {EventRecord} from '../events/queries.js';
@@ -14,7 +14,7 @@ import {grantRole} from '../roles/service.js';
 import {upsertSchools, type DirectoryEntry} from '../schools/queries.js';
 import type {School} from '../schools/schemas.js';
 import {activateSchool, type SchoolProfile} from '../schools/service.js';
-import type {TicketType} from '../ticketTypes/queries.js';
+import {getTicketTypes, type TicketType} from '../ticketTypes/queries.js';
 import {createTicketType, type NewTicketType} from '../ticketTypes/service.js';
 
 export type FixtureContext = Pick<
@@ -113,6 +113,13 @@ export function createTicketTypeFixture(
     capacity: 100,
     ...overrides,
   });
+}
+
+export async function getSoldCount(
+  {pool}: FixtureContext,
+  {id}: {id: string},
+): Promise<number> {
+  return getRequiredValue(await getTicketTypes(pool, [id]), id).sold;
 }
 
 /** A season of weekly home games, the first in 24 hours, with a $300.00 type. */

@@ -3,10 +3,10 @@ import {
   createEventFixture,
   createSchoolFixture,
   createTicketTypeFixture,
+  getSoldCount,
 } from '../testing/fixtures.js';
 import {createTestContext} from '../testing/testContext.js';
 import {releaseCapacity, reserveCapacity} from './capacity.js';
-import {getTicketTypes} from './queries.js';
 
 const context = await createTestContext();
 const school = await createSchoolFixture(context);
@@ -26,10 +26,6 @@ function reserveItems(...items) {
       items.map(([type, quantity]) => ({ticketTypeId: type.id, quantity})),
     ),
   );
-}
-
-async function getSoldCount(type) {
-  return (await getTicketTypes(context.pool, [type.id])).get(type.id).sold;
 }
 
 describe('capacity', () => {
@@ -53,7 +49,7 @@ describe('capacity', () => {
       reserveItems([available, 1], [await createType(0), 1]),
     ).rejects.toThrow('Sold out');
 
-    expect(await getSoldCount(available)).toBe(0);
+    expect(await getSoldCount(context, available)).toBe(0);
   });
 
   it('adds up a type that a cart repeats', async () => {
@@ -87,7 +83,7 @@ describe('capacity', () => {
       ]),
     );
 
-    expect(await getSoldCount(first)).toBe(30);
+    expect(await getSoldCount(context, first)).toBe(30);
   });
 
   it('is available again after a release', async () => {
@@ -98,7 +94,7 @@ describe('capacity', () => {
       releaseCapacity(transaction, [{ticketTypeId: type.id, quantity: 2}]),
     );
 
-    expect(await getSoldCount(type)).toBe(3);
+    expect(await getSoldCount(context, type)).toBe(3);
   });
 });
 

@@ -10,9 +10,9 @@ import {
   createTicketFixture,
   createUniqueEmail,
   createUserFixture,
+  getSoldCount,
 } from '../testing/fixtures.js';
 import {createTestContext} from '../testing/testContext.js';
-import {getTicketTypes} from '../ticketTypes/queries.js';
 import {listOrderTickets} from './queries.js';
 import {
   transferSeasonTicket,
@@ -31,12 +31,6 @@ async function listTickets(user) {
 
 async function listStatuses(user) {
   return (await listTickets(user)).map(ticket => ticket.status).sort();
-}
-
-async function getSoldCount(ticketType) {
-  return (await getTicketTypes(context.pool, [ticketType.id])).get(
-    ticketType.id,
-  ).sold;
 }
 
 /** A three-game season ticket whose first pass is used. */
@@ -83,7 +77,7 @@ describe('voidTicket', () => {
       ),
     );
 
-    expect(await getSoldCount(ticketType)).toBe(1);
+    expect(await getSoldCount(context, ticketType)).toBe(1);
   });
 
   it('keeps the capacity of a season ticket that loses one pass', async () => {
@@ -93,7 +87,7 @@ describe('voidTicket', () => {
       voidTicket(transaction, passes[1].id),
     );
 
-    expect(await getSoldCount(ticketType)).toBe(1);
+    expect(await getSoldCount(context, ticketType)).toBe(1);
   });
 
   it('refuses a used ticket', async () => {
@@ -122,7 +116,7 @@ describe('voidSeasonTicket', () => {
     await runInTransaction(transaction => voidSeasonTicket(transaction, id));
 
     expect(await listStatuses(fan)).toEqual(['used', 'voided', 'voided']);
-    expect(await getSoldCount(ticketType)).toBe(0);
+    expect(await getSoldCount(context, ticketType)).toBe(0);
   });
 
   it('voids a pass that was transferred on its own', async () => {
@@ -211,7 +205,7 @@ describe('transferTicket', () => {
   it('keeps the sold count', async () => {
     const {ticketType} = await createTransfer();
 
-    expect(await getSoldCount(ticketType)).toBe(1);
+    expect(await getSoldCount(context, ticketType)).toBe(1);
   });
 
   it("keeps the recipient's QR out of the buyer's order", async () => {

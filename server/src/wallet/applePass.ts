@@ -1,8 +1,8 @@
 import {Piscina} from 'piscina';
 import {MINUTE_MS} from '../clock.js';
+import {formatEventName} from '../events/eventName.js';
 import type {AppleCredentials} from './credentials.js';
 import {
-  formatEventName,
   getLocalStartTime,
   getPassColor,
   type PassContent,

@@ -1,7 +1,7 @@
 import {SignJWT} from 'jose';
+import {formatEventName} from '../events/eventName.js';
 import type {GoogleCredentials} from './credentials.js';
 import {
-  formatEventName,
   getLocalStartTime,
   getPassColor,
   type PassContent,

@@ -15,10 +15,6 @@ export function getPassColor(school: School): string {
   return school.color ?? DEFAULT_COLOR;
 }
 
-export function formatEventName(event: Event): string {
-  return `${event.sport} vs ${event.opponent}`;
-}
-
 export function getLocalStartTime({event, school}: PassContent): moment.Moment {
   return moment.tz(event.startsAt, school.timezone);
 }
