@@ -1,18 +1,12 @@
 import {setTimeout} from 'node:timers/promises';
 import {createScanFixture} from '../../src/testing/gateFixtures.js';
+import {sendRequest} from '../../src/testing/httpClient.js';
 
 const CLIENT_COUNT = 3;
 const RETRY_DELAY_MS = 20;
 
 export async function sendJson(url: string, body: unknown, token?: string) {
-  const response = await fetch(url, {
-    method: body === undefined ? 'GET' : 'POST',
-    headers: {
-      'content-type': 'application/json',
-      authorization: `Bearer ${token}`,
-    },
-    body: JSON.stringify(body),
-  });
+  const response = await sendRequest(url, {token, body});
   const text = await response.text();
   return {status: response.status, body: text ? JSON.parse(text) : undefined};
 }
