@@ -14,6 +14,7 @@ CREATE TABLE season_tickets (
 
 CREATE INDEX season_tickets_original_id_index ON season_tickets (original_id);
 CREATE INDEX season_tickets_season_id_index ON season_tickets (season_id);
+CREATE INDEX season_tickets_order_id_index ON season_tickets (order_id);
 CREATE INDEX season_tickets_owner_user_id_index ON season_tickets (owner_user_id);
 
 CREATE TABLE tickets (
@@ -35,6 +36,9 @@ CREATE TABLE tickets (
   wallet_added boolean NOT NULL DEFAULT false,
   used_at timestamptz,
   used_gate text,
+  -- The earliest admission, which used_at and used_gate describe. It has no
+  -- foreign key: scans are never deleted, and the check would slow every upload.
+  used_scan_id text COLLATE "C",
   void_reason text,
   transferred_at timestamptz,
   -- The transaction that issued the ticket or last changed its admission

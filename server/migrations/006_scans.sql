@@ -19,7 +19,3 @@ CREATE TABLE scans (
 
 CREATE INDEX scans_flagged_index ON scans (event_id, scanned_at) WHERE flagged;
 CREATE INDEX scans_staff_user_id_index ON scans (staff_user_id);
-
--- The earliest admission, which used_at and used_gate describe. It has no
--- foreign key: scans are never deleted, and the check would slow every upload.
-ALTER TABLE tickets ADD COLUMN used_scan_id text COLLATE "C";

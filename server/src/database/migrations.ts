@@ -22,8 +22,6 @@ export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
       migrationsTable: MIGRATIONS_TABLE,
       direction: 'up',
       singleTransaction: true,
-      // Branches add migrations independently, so a lower number can arrive later.
-      checkOrder: false,
       advisoryLockMode: 'wait',
       log: () => {},
     });

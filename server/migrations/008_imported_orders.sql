@@ -10,5 +10,3 @@ CREATE TABLE imported_orders (
   import_id text COLLATE "C" NOT NULL,
   UNIQUE (school_id, fingerprint)
 );
-
-CREATE INDEX season_tickets_order_id_index ON season_tickets (order_id);
