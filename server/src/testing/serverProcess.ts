@@ -11,7 +11,9 @@ const START_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 100;
 
 /** Keeps a real card processor or key in `.env` away from the process. */
-const BLANK_SETTINGS = Object.fromEntries(Object.keys(settingsSchema.shape).map(name => [name, '']));
+const BLANK_SETTINGS = Object.fromEntries(
+  Object.keys(settingsSchema.shape).map(name => [name, '']),
+);
 
 export interface ServerProcess {
   url: string;

@@ -10,7 +10,10 @@ export interface UserChanges {
   pushEnabled?: boolean;
 }
 
-async function insertAndLockUsers(database: Queryable, emails: string[]): Promise<{id: string; email: string}[]> {
+async function insertAndLockUsers(
+  database: Queryable,
+  emails: string[],
+): Promise<{id: string; email: string}[]> {
   await database.query({
     name: 'insert-users',
     text: `INSERT INTO users (id, email)
@@ -24,14 +27,19 @@ async function insertAndLockUsers(database: Queryable, emails: string[]): Promis
     [emails],
   );
   // An account that was deleted between the two statements is created again.
-  return rows.length === emails.length ? rows : insertAndLockUsers(database, emails);
+  return rows.length === emails.length
+    ? rows
+    : insertAndLockUsers(database, emails);
 }
 
 /**
  * Returns each email's user id, creating the users that do not exist.
  * The emails must have passed through `emailSchema`.
  */
-export async function findOrCreateUsers(database: Queryable, emails: string[]): Promise<Map<string, string>> {
+export async function findOrCreateUsers(
+  database: Queryable,
+  emails: string[],
+): Promise<Map<string, string>> {
   const userIdByEmail = new Map<string, string>();
   // Sorted, so that concurrent calls wait on each other in one order.
   for (const batch of splitIntoBatches([...new Set(emails)].sort())) {
