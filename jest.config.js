@@ -28,5 +28,6 @@ function createProject(platform, otherPlatform) {
 
 module.exports = {
   projects: [createProject('ios', 'android'), createProject('android', 'ios')],
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };

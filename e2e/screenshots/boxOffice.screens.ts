@@ -40,7 +40,7 @@ test('box office: completed sales', async ({
 }) => {
   await device.launch({email: scenario.emails.boxOffice});
   await openBoxOffice(page);
-  await waitForHeading(page, 'Pick a game');
+  await waitForHeading(page, 'Choose a game');
   await capture('box-office-events');
 
   await pressButton(page, /vs Lakeview Tech/);
@@ -152,7 +152,7 @@ test('box office: interrupted sales', async ({
   await capture('box-office-cart-offline');
 
   await pressButton(page, 'Back');
-  await waitForHeading(page, 'Pick a game');
+  await waitForHeading(page, 'Choose a game');
   await capture('box-office-events-offline');
 });
 
@@ -179,7 +179,7 @@ test('box office: nothing to sell', async ({
   await capture('box-office-events-empty');
 
   await page.unroute(EVENTS_PATH);
-  await pressButton(page, 'Refresh');
+  await pressButton(page, 'Check again');
   await pressButton(page, /vs Lakeview Tech/);
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capture('box-office-cart-loading');

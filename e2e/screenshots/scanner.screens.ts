@@ -151,7 +151,7 @@ test('accepting', async ({capture, devApi, device, page, scenario}) => {
     });
   }
   await dismissVerdict(device);
-  await page.getByRole('button', {name: 'Turn torch on'}).click();
+  await page.getByRole('button', {name: 'Turn flashlight on'}).click();
   await capture('scanner-offline');
 });
 

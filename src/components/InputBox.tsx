@@ -47,7 +47,10 @@ export function InputBox({
         keyboardAppearance={scheme}
         placeholderTextColor={colors.muted}
         cursorColor={colors.foreground}
-        className="min-w-0 flex-1 self-stretch px-0 py-2 font-medium text-input text-foreground"
+        className={clsx(
+          'min-w-0 flex-1 self-stretch px-0 py-2 text-input text-foreground',
+          props.value ? 'font-medium' : 'font-regular',
+        )}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

@@ -15,7 +15,7 @@ interface SchoolHeaderProps {
 export function SchoolHeader({school, title, trailing}: SchoolHeaderProps) {
   return (
     <View className="flex-row flex-wrap items-center gap-2 pb-3.5 pt-2">
-      <View className="grow basis-36 flex-row items-center gap-3">
+      <View className="grow basis-48 flex-row items-center gap-3">
         <Crest school={school} />
         <View className="flex-1">
           <AppText variant="caption" color="muted" numberOfLines={1}>

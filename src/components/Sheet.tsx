@@ -46,7 +46,7 @@ export function Sheet({
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          className="shrink rounded-t-sheet bg-background"
+          className="-mx-px shrink rounded-t-sheet border border-b-0 border-border bg-background"
           style={{paddingBottom}}>
           <View className="flex-row items-center gap-3 px-gutter pb-3 pt-5">
             <View className="flex-1">

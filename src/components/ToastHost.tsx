@@ -39,7 +39,7 @@ const toastConfig: ToastConfig = {
       <Touchable
         disabled={!isVisible}
         onPress={onPress}
-        className="flex-row items-center gap-3 rounded-field border border-white/10 bg-ink px-4 py-3"
+        className="flex-row items-center gap-3 rounded-field border border-white/30 bg-ink px-4 py-3"
         style={floatingShadow}>
         <Icon name={props.icon} size={22} color="accent" variant="Bold" />
         <View className="flex-1">

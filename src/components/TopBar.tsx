@@ -26,12 +26,20 @@ export function TopBar({title, subtitle, backButton, trailing}: TopBarProps) {
       />
       <View className="flex-1 items-center">
         {title && (
-          <AppText role="heading" variant="subheading" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="subheading"
+            numberOfLines={2}
+            className="text-center">
             {title}
           </AppText>
         )}
         {subtitle && (
-          <AppText variant="caption" color="muted" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            color="muted"
+            numberOfLines={2}
+            className="text-center">
             {subtitle}
           </AppText>
         )}

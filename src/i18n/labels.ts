@@ -2,6 +2,9 @@ import {countDaysSince, formatInstant} from '../domain/dates';
 import type {SchoolEvent, Ticket} from '../domain/models';
 import {i18n} from '.';
 
+/** A word that must stay on the line of the number or letter after it. */
+const SEAT_WORD_PATTERN = /\b(Sec|Row|Seat|Lot|Space) /g;
+
 export function joinDetails(...parts: (string | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
@@ -22,7 +25,7 @@ export function formatSeatOrLot({
   lot,
 }: Pick<Ticket, 'kind' | 'seat' | 'lot'>): string {
   return (
-    joinDetails(seat, lot) ||
+    joinDetails(seat, lot).replace(SEAT_WORD_PATTERN, '$1\u00A0') ||
     i18n.t(kind === 'tailgate' ? 'common.anySpace' : 'common.generalAdmission')
   );
 }

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
 import {CardFields} from '../../components/CardFields';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {TextField} from '../../components/TextField';
@@ -20,6 +21,7 @@ import {useSession} from '../../hooks/session/useSession';
 import type {BoxOfficeScreenProps} from '../../navigation/BoxOfficeNavigator';
 import {createOrderRequest} from '../../services/orders';
 import {CashFields} from './components/CashFields';
+import {ChangePanel} from './components/ChangePanel';
 import {ConfirmButton} from './components/ConfirmButton';
 import {MethodSelector} from './components/MethodSelector';
 import {OfflineNotice} from './components/OfflineNotice';
@@ -95,10 +97,7 @@ export function CheckoutScreen({
     return submit(details, createOrderRequest(details, payment));
   }
 
-  const editCartAction = {
-    label: t('boxOffice.checkout.editCart'),
-    onPress: () => navigation.goBack(),
-  };
+  const failure = attempt?.status === 'failed' ? attempt : undefined;
 
   return (
     <FormProvider {...form}>
@@ -113,20 +112,31 @@ export function CheckoutScreen({
         footer={
           <>
             <OfflineNotice />
-            {attempt?.status === 'failed' && (
+            {failure && (
               <Banner
                 tone="danger"
-                icon="warning"
-                {...describeSaleFailure(attempt.error, attempt.details)}
-                action={isCartError(attempt.error) ? editCartAction : undefined}
+                icon={
+                  failure.details.method === 'card' ? 'cardRemove' : 'warning'
+                }
+                {...describeSaleFailure(failure.error, failure.details)}
               />
             )}
-            <ConfirmButton
-              cart={cart}
-              isLoading={isSending}
-              isDisabled={!isConnected}
-              onPress={form.handleSubmit(submitSale)}
-            />
+            {failure && isCartError(failure.error) ? (
+              <Button
+                label={t('boxOffice.checkout.editCart')}
+                onPress={() => navigation.goBack()}
+              />
+            ) : (
+              <>
+                <ChangePanel totalCents={cart.totalCents} />
+                <ConfirmButton
+                  cart={cart}
+                  isLoading={isSending}
+                  isDisabled={!isConnected}
+                  onPress={form.handleSubmit(submitSale)}
+                />
+              </>
+            )}
           </>
         }>
         <View accessible className="items-center pb-3.5 pt-1.5">

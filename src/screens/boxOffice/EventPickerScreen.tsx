@@ -37,7 +37,6 @@ function EmptyEventList() {
           message={t('boxOffice.events.emptyMessage')}
           action={{
             label: t('boxOffice.refresh'),
-            icon: 'refresh',
             isLoading: schedule.isSyncing,
             onPress: schedule.sync,
           }}

@@ -130,7 +130,7 @@ describe('after a restart', () => {
     await phone.launch();
     await openBoxOffice();
 
-    expect(screen.getByText('Pick a game')).toBeVisible();
+    expect(screen.getByText('Choose a game')).toBeVisible();
   });
 });
 

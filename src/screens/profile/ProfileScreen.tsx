@@ -33,7 +33,14 @@ export function ProfileScreen() {
               <AppText variant="caption" color="muted">
                 {t('profile.signedInAs')}
               </AppText>
-              <AppText variant="subheading">{user.email}</AppText>
+              <AppText
+                variant="subheading"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                minimumFontScale={0.7}
+                ellipsizeMode="middle">
+                {user.email}
+              </AppText>
             </View>
           </Card>
           {staffRoles.length > 0 && (

@@ -309,7 +309,7 @@ describe('the camera', () => {
   it('turns the torch on', async () => {
     await openScanner();
 
-    await pressControl('Turn torch on');
+    await pressControl('Turn flashlight on');
 
     expect(phone.services.camera.state.isTorchOn).toBe(true);
   });

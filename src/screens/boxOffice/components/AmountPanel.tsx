@@ -22,7 +22,7 @@ export function AmountPanel({tone, label, cents}: AmountPanelProps) {
       role="status"
       aria-label={`${label} ${amount}`}
       className={clsx(
-        'flex-row flex-wrap items-center justify-between gap-x-3 rounded-card px-5 py-5',
+        'flex-row flex-wrap items-center justify-between gap-x-3 rounded-card px-5 py-3.5',
         tintClass,
       )}>
       <AppText variant="subheading" color={color} className="shrink">

@@ -8,6 +8,7 @@ import {useAnnouncement} from '../../../hooks/app/useAnnouncement';
 import {useBottomPadding} from '../../../hooks/app/useBottomPadding';
 import {i18n} from '../../../i18n';
 import {joinDetails} from '../../../i18n/labels';
+import {formatPrice} from '../labels';
 
 const upwardShadow = {boxShadow: '0 -6px 20px rgba(0, 0, 0, 0.1)'};
 
@@ -36,7 +37,7 @@ export function CartFooter({cart, isDisabled, onCheckOut}: CartFooterProps) {
   const paddingBottom = useBottomPadding();
   const isEmpty = cart.ticketCount === 0;
   const ticketCount = t('common.ticketCount', {count: cart.ticketCount});
-  const total = formatCents(cart.totalCents);
+  const total = isEmpty ? formatCents(0) : formatPrice(cart.totalCents);
   useAnnouncement(isEmpty ? undefined : joinDetails(ticketCount, total));
 
   return (
@@ -46,7 +47,7 @@ export function CartFooter({cart, isDisabled, onCheckOut}: CartFooterProps) {
       <View accessible className="flex-row items-center gap-3">
         <View className="flex-1">
           <AppText weight="semibold">{ticketCount}</AppText>
-          <AppText variant="caption" color="muted" numberOfLines={1}>
+          <AppText variant="caption" color="muted" numberOfLines={2}>
             {isDisabled ? t('boxOffice.cart.paused') : describeContents(cart)}
           </AppText>
         </View>

@@ -10,24 +10,6 @@ import {
   parseAmount,
 } from '../../../domain/money';
 import type {CheckoutText} from '../../../hooks/boxOffice/useCheckoutForm';
-import {AmountPanel} from './AmountPanel';
-
-function ChangePanel({changeCents}: {changeCents: number}) {
-  const {t} = useTranslation();
-  return changeCents < 0 ? (
-    <AmountPanel
-      tone="warning"
-      label={t('boxOffice.stillDue')}
-      cents={-changeCents}
-    />
-  ) : (
-    <AmountPanel
-      tone="success"
-      label={t('boxOffice.changeDue')}
-      cents={changeCents}
-    />
-  );
-}
 
 interface CashFieldsProps {
   totalCents: number;
@@ -61,7 +43,7 @@ export function CashFields({totalCents, isDisabled}: CashFieldsProps) {
       <View
         role="radiogroup"
         aria-label={t('boxOffice.checkout.quickAmounts')}
-        className="mb-3.5 mt-1 flex-row flex-wrap gap-2">
+        className="mt-1 flex-row flex-wrap gap-2">
         {[totalCents, ...getQuickAmounts(totalCents)].map(cents => (
           <OptionPill
             key={cents}
@@ -77,9 +59,6 @@ export function CashFields({totalCents, isDisabled}: CashFieldsProps) {
           />
         ))}
       </View>
-      {tenderedCents !== undefined && (
-        <ChangePanel changeCents={tenderedCents - totalCents} />
-      )}
     </>
   );
 }

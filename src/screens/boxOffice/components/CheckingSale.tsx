@@ -26,7 +26,7 @@ export function CheckingSale({details, onLeave}: CheckingSaleProps) {
             {t('boxOffice.checking.leaveHint')}
           </AppText>
           <Button
-            variant="secondary"
+            variant="surface"
             label={t('boxOffice.checking.leave')}
             onPress={onLeave}
           />

@@ -53,7 +53,7 @@ export function CompletedSale({
       footer={
         <>
           <Button
-            variant="secondary"
+            variant="surface"
             icon="qrCode"
             label={t('boxOffice.complete.showTickets')}
             onPress={onShowTickets}

@@ -29,7 +29,7 @@ export function FailedSale({
       footer={
         <>
           <Button
-            variant="secondary"
+            variant="surface"
             label={t('boxOffice.failure.cancel')}
             onPress={onCancel}
           />

@@ -36,7 +36,7 @@ function AmountOption({
       disabled={isDisabled}
       onPress={onSelect}
       className={clsx(
-        'min-w-[40%] shrink grow rounded-field border-2 bg-surface px-3.5 py-3',
+        'flex-1 rounded-field border-2 bg-surface px-3.5 py-3',
         isSelected ? 'border-foreground' : 'border-border',
       )}>
       <AppText variant="caption" color="muted">

@@ -74,7 +74,7 @@ export function InstallmentFormSheet({plan}: {plan: Plan}) {
           <>
             <Button label={t('payments.discard.keep')} onPress={keepEditing} />
             <Button
-              variant="secondary"
+              variant="surface"
               label={t('payments.discard.confirm')}
               onPress={() => navigation.dispatch(blockedAction)}
             />
@@ -92,7 +92,7 @@ export function InstallmentFormSheet({plan}: {plan: Plan}) {
         onClose={closeSheet}
         footer={
           <Button
-            variant="secondary"
+            variant="surface"
             label={t('payments.checking.later')}
             onPress={closeSheet}
           />

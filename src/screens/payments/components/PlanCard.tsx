@@ -65,10 +65,7 @@ export function PlanCard({plan, hasHistoryLink = false}: PlanCardProps) {
         </View>
       )}
       <View className="flex-row flex-wrap items-start gap-x-3 gap-y-1">
-        <AppText
-          role="heading"
-          variant="subheading"
-          className="shrink grow basis-36">
+        <AppText role="heading" variant="subheading" className="shrink grow">
           {plan.name}
         </AppText>
         <Chip

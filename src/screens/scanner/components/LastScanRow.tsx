@@ -34,7 +34,7 @@ export function LastScanRow({labelContext}: {labelContext: LabelContext}) {
       ) : (
         <Icon name="closeCircle" variant="Bold" color="danger" />
       )}
-      <AppText weight="medium" numberOfLines={2} className="flex-1">
+      <AppText weight="medium" className="flex-1">
         {t('scanner.camera.last', {summary})}
       </AppText>
       <AppText variant="caption" color="muted">

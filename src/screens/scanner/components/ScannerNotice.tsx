@@ -28,8 +28,11 @@ interface ScannerNoticeProps {
 /** Says why scanning cannot go on, and what to do about it. */
 export function ScannerNotice({
   failure,
-  illustration = <IconDisc {...illustrations[failure]} size={96} />,
   action,
+  // The smaller disc keeps the action in view on a short screen.
+  illustration = (
+    <IconDisc {...illustrations[failure]} size={action ? 64 : 96} />
+  ),
 }: ScannerNoticeProps) {
   const {t} = useTranslation();
   const title = t(`scanner.failure.${failure}.title`);

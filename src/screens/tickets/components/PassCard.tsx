@@ -4,8 +4,10 @@ import {View} from 'react-native';
 import Svg, {Line, Path} from 'react-native-svg';
 import {AppText} from '../../../components/AppText';
 import {Banner} from '../../../components/Banner';
+import {EventStatusChip} from '../../../components/EventStatusChip';
 import {TicketKindChip} from '../../../components/TicketKindChip';
 import type {Pass} from '../../../domain/passes';
+import {useNow} from '../../../hooks/app/useNow';
 import {
   formatMatchup,
   formatSeatOrLot,
@@ -88,17 +90,19 @@ interface PassCardProps {
 /** White in both themes, so that a scanner reads it. */
 export const PassCard = memo(({pass, width, isActive}: PassCardProps) => {
   const {t} = useTranslation();
+  const now = useNow();
   const {ticket} = pass;
   const {event, school} = pass.group;
   return (
     <ThemeScope scheme="light" aria-hidden={!isActive} className="grow">
       <View className="items-center rounded-t-hero bg-surface pb-1 pt-[18px]">
         <View accessible className="gap-0.5 self-stretch px-5">
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <AppText variant="heading" className="grow basis-36">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <AppText variant="heading" className="shrink grow">
               {formatMatchup(event)}
             </AppText>
             <TicketKindChip kind={ticket.kind} />
+            <EventStatusChip event={event} now={now} />
           </View>
           <AppText variant="caption" color="muted">
             {formatStartAndVenue(event, school.timezone)}
