@@ -77,9 +77,7 @@ module.exports = function createPreviewConfig({
         {
           test: /\.[jt]sx?$/,
           include: [
-            ...['App.tsx', 'src', 'translations', 'dev'].map(name =>
-              resolveFromRoot(name),
-            ),
+            ...['App.tsx', 'src', 'dev'].map(name => resolveFromRoot(name)),
             ...UNCOMPILED_PACKAGES.map(name =>
               resolveFromRoot('node_modules', name, path.sep),
             ),

@@ -1,4 +1,4 @@
-import type {Reminder} from '../src/domain/types';
+import type {Reminder} from '../src/domain/reminderTypes';
 import {
   expect,
   queryDatabase,

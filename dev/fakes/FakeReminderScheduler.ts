@@ -1,4 +1,4 @@
-import type {Reminder, ReminderTarget} from '../../src/domain/types';
+import type {Reminder, ReminderTarget} from '../../src/domain/reminderTypes';
 import type {ReminderScheduler} from '../../src/platform/notifications';
 import type {PermissionStatus, Unsubscribe} from '../../src/platform/types';
 import type {FakePermission} from './FakePermission';

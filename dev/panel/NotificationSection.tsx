@@ -1,6 +1,6 @@
 import moment from 'moment';
 import {useStore} from 'zustand';
-import type {Reminder} from '../../src/domain/types';
+import type {Reminder} from '../../src/domain/reminderTypes';
 import type {Phone} from '../preview/createPhone';
 import {ActionButton, Note, Row, Section} from './controls';
 

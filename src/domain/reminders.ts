@@ -2,7 +2,7 @@ import {HOUR_MS} from './dates';
 import {getStartTime} from './events';
 import type {TicketWallet} from './models';
 import {listTicketedGames, type TicketedGame} from './ticketedGames';
-import type {Reminder} from './types';
+import type {Reminder} from './reminderTypes';
 
 const GAME_LEAD_TIME_MS = 2 * HOUR_MS;
 

@@ -1,4 +1,4 @@
-import type {Reminder, ReminderTarget} from '../domain/types';
+import type {Reminder, ReminderTarget} from '../domain/reminderTypes';
 import type {PermissionStatus, Unsubscribe} from './types';
 
 export interface PushRegistration {

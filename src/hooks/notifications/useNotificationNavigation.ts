@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {showToast} from '../../components/ToastHost';
-import type {ReminderTarget} from '../../domain/types';
+import type {ReminderTarget} from '../../domain/reminderTypes';
 import {usePlatform} from '../app/useRuntime';
 
 /** Opens the target of a tapped reminder, and shows a foreground message as a toast. */

@@ -5,7 +5,7 @@ import {
   selectUpcomingReminders,
 } from '../../domain/reminders';
 import type {TicketedGame} from '../../domain/ticketedGames';
-import type {Reminder} from '../../domain/types';
+import type {Reminder} from '../../domain/reminderTypes';
 import {i18n} from '../../i18n';
 import {formatMatchup} from '../../i18n/labels';
 import {usePlatform} from '../app/useRuntime';

@@ -1,6 +1,6 @@
 import {formatCents} from '../../domain/money';
 import {formatDueDate, getReminderTime, type Plan} from '../../domain/plans';
-import type {Reminder} from '../../domain/types';
+import type {Reminder} from '../../domain/reminderTypes';
 import {i18n} from '../../i18n';
 
 function createReminder(

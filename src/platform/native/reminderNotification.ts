@@ -1,5 +1,5 @@
 import type {Notification} from 'react-native-notify-kit';
-import type {Reminder, ReminderTarget} from '../../domain/types';
+import type {Reminder, ReminderTarget} from '../../domain/reminderTypes';
 
 export const REMINDER_CHANNEL_ID = 'reminders';
 

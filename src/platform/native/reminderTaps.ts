@@ -3,7 +3,7 @@ import notifee, {
   type Event,
   type Notification,
 } from 'react-native-notify-kit';
-import type {ReminderTarget} from '../../domain/types';
+import type {ReminderTarget} from '../../domain/reminderTypes';
 import type {ReminderScheduler} from '../notifications';
 import {parseNotification} from './reminderNotification';
 

@@ -4,7 +4,7 @@ import notifee, {
   TriggerType,
 } from 'react-native-notify-kit';
 import {createSerialQueue} from '../../domain/serialQueue';
-import type {Reminder} from '../../domain/types';
+import type {Reminder} from '../../domain/reminderTypes';
 import {i18n} from '../../i18n';
 import type {ReminderScheduler} from '../notifications';
 import {getNotificationPermission} from './notificationPermission';
