@@ -48,16 +48,17 @@ export function removeQueuedScans(
 }
 
 /**
- * Returns the user's scans, earliest first. Removes the expired and unreadable
- * scans of every user of this phone.
+ * Returns the user's scans, earliest first, and those of this phone's other
+ * users. Removes the expired and unreadable scans of all of them.
  */
 export async function loadQueuedScans(
   storage: KeyValueStorage,
   userId: string,
-): Promise<Scan[]> {
+): Promise<{scans: Scan[]; otherUsersScans: Scan[]}> {
   const allKeys = await storage.getAllKeys();
   const keys = allKeys.filter(key => key.startsWith(SCANS_PREFIX));
   const scans: Scan[] = [];
+  const otherUsersScans: Scan[] = [];
   const staleKeys: string[] = [];
   for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
     const batchKeys = keys.slice(start, start + READ_BATCH_SIZE);
@@ -68,6 +69,8 @@ export async function loadQueuedScans(
         staleKeys.push(key);
       } else if (key === getScanKey(userId, scan.id)) {
         scans.push(scan);
+      } else {
+        otherUsersScans.push(scan);
       }
     }
   }
@@ -75,7 +78,6 @@ export async function loadQueuedScans(
     // The next launch repeats a failed removal.
     await storage.removeMany(staleKeys).catch(() => undefined);
   }
-  return scans.sort(
-    (a, b) => Date.parse(a.scannedAt) - Date.parse(b.scannedAt),
-  );
+  scans.sort((a, b) => Date.parse(a.scannedAt) - Date.parse(b.scannedAt));
+  return {scans, otherUsersScans};
 }

@@ -2,12 +2,7 @@ import {createStore} from 'zustand';
 import {SECOND_MS} from '../../domain/dates';
 import {Manifest} from '../../domain/Manifest';
 import {prepareVerifier} from '../../domain/qrPayload';
-import {
-  listAdmissions,
-  type Admission,
-  type ManifestPage,
-  type ManifestTicket,
-} from '../../domain/scans';
+import type {Admission, ManifestPage, ManifestTicket} from '../../domain/scans';
 import type {Unsubscribe} from '../../platform/types';
 import {ApiError, getErrorCode, NO_RESPONSE} from '../../services/ApiError';
 import {fetchManifestPage} from '../../services/scans';
@@ -120,7 +115,7 @@ export class ManifestSync {
     const {storage, queue} = this.dependencies;
     const {eventId} = this.manifest;
     // An upload moves an admission from the queue to the log, so read in that order.
-    this.applyAdmissions(listAdmissions(queue.listScans(eventId)));
+    this.applyAdmissions(queue.listUnsyncedAdmissions(eventId));
     try {
       await readUploadedAdmissions(storage, eventId, admissions =>
         this.applyAdmissions(admissions),

@@ -1,5 +1,5 @@
 import {createStore} from 'zustand';
-import type {Scan} from '../../domain/scans';
+import {listAdmissions, type Admission, type Scan} from '../../domain/scans';
 import type {KeyValueStorage} from '../../platform/storage';
 import {
   loadQueuedScans,
@@ -19,14 +19,16 @@ export class ScanQueue {
   private constructor(
     private readonly storage: KeyValueStorage,
     private readonly userId: string,
+    /** Never uploaded from here: each waits for its own user's next sign-in. */
+    private readonly otherUsersScans: Scan[],
   ) {}
 
   static async load(
     storage: KeyValueStorage,
     userId: string,
   ): Promise<ScanQueue> {
-    const queue = new ScanQueue(storage, userId);
-    const scans = await loadQueuedScans(storage, userId);
+    const {scans, otherUsersScans} = await loadQueuedScans(storage, userId);
+    const queue = new ScanQueue(storage, userId, otherUsersScans);
     scans.forEach(scan => queue.enqueueScan(scan));
     return queue;
   }
@@ -62,6 +64,14 @@ export class ScanQueue {
   /** Earliest first. */
   listScans(eventId: string): Scan[] {
     return [...(this.scansByEventId.get(eventId) ?? [])];
+  }
+
+  /** The unsynced admissions of every user of this phone. */
+  listUnsyncedAdmissions(eventId: string): Admission[] {
+    return listAdmissions([
+      ...this.otherUsersScans.filter(scan => scan.eventId === eventId),
+      ...this.listScans(eventId),
+    ]);
   }
 
   private changeCount(difference: number): void {

@@ -142,6 +142,28 @@ it('never uploads one user’s scans as another user', async () => {
   expect(listBatches(gate)).toEqual([]);
 });
 
+it('counts another user’s unsynced admission as used', async () => {
+  const gate = await startOfflineGate();
+  await gate.scanTicket(0);
+
+  await gate.start({userId: 'user-2', gate: 'South'});
+
+  expect(await gate.scanTicket(0)).toMatchObject({
+    result: 'reject_used',
+    usedGate: 'North',
+  });
+});
+
+it('ignores another user’s unsynced admission to another event', async () => {
+  const gate = await startOfflineGate();
+  const ticketId = gate.server.tickets[0].id;
+  await gate.queueScan({eventId: 'event-2', ticketId, result: 'accept'});
+
+  await gate.start({userId: 'user-2'});
+
+  expect(gate.manifestState.admittedCount).toBe(0);
+});
+
 it.each([
   [29, 1],
   [31, 0],
