@@ -15,9 +15,12 @@ export interface PaymentEndpoint<Details, Result> {
   getResolvePath(id: string): string;
 }
 
-/** 'failed' is certain: nothing was or will be charged. Any doubt is 'checking'. */
+/**
+ * 'failed' is certain: nothing was or will be charged. Any doubt is 'checking',
+ * with a refusal if the server answered the last check with an unexpected 4xx.
+ */
 export type PaymentOutcome<Result> =
-  | {status: 'checking'}
+  | {status: 'checking'; refusal?: ApiError}
   | {status: 'succeeded'; result: Result}
   | {status: 'failed'; error: ApiError};
 
@@ -32,9 +35,13 @@ async function getOutcome<Result>(
       ? {status: 'checking'}
       : {status: 'succeeded', result: resultSchema.parse(data)};
   } catch (error) {
-    return error instanceof ApiError && isFinalError(error)
-      ? {status: 'failed', error}
-      : {status: 'checking'};
+    if (error instanceof ApiError && isFinalError(error)) {
+      return {status: 'failed', error};
+    }
+    return {
+      status: 'checking',
+      refusal: isClientError(error) ? error : undefined,
+    };
   }
 }
 

@@ -18,7 +18,7 @@ export interface PaymentKind<Details, Result> extends PaymentEndpoint<
 > {
   /** Unique among kinds; part of the storage key. */
   name: string;
-  /** Runs when the outcome becomes known. result is undefined for a failure. */
+  /** Runs when the attempt ends. result is undefined if it failed or was abandoned. */
   onSettled?(queryClient: QueryClient, result: Result | undefined): void;
 }
 
@@ -29,6 +29,12 @@ interface SavedAttempt<Details> {
 
 type PaymentAttempt<Details, Result> = SavedAttempt<Details> &
   ({status: 'sending'} | PaymentOutcome<Result>);
+
+function getRefusal(
+  attempt: PaymentAttempt<unknown, unknown> | null | undefined,
+): ApiError | undefined {
+  return attempt?.status === 'checking' ? attempt.refusal : undefined;
+}
 
 /**
  * The one payment of this kind that is under way or has not been dismissed,
@@ -110,20 +116,34 @@ export function usePaymentAttempt<Details, Result>(
     recordOutcome(saved, outcome);
   }
 
+  function forgetAttempt(): void {
+    queryClient.setQueryData(queryKey, null);
+    // If the removal fails, the next launch only shows the attempt again.
+    storage.remove([documentName]).catch(() => undefined);
+  }
+
   /** Forgets an attempt whose outcome the user has seen; keeps any other. */
   function dismissAttempt(): void {
     const status = queryClient.getQueryData(queryKey)?.status;
     if (status === 'succeeded' || status === 'failed') {
-      queryClient.setQueryData(queryKey, null);
-      // If the removal fails, the next launch only shows the outcome again.
-      storage.remove([documentName]).catch(() => undefined);
+      forgetAttempt();
+    }
+  }
+
+  /** Forgets an attempt whose check was refused, though it may have charged. */
+  function abandonAttempt(): void {
+    if (getRefusal(queryClient.getQueryData(queryKey))) {
+      forgetAttempt();
+      kind.onSettled?.(queryClient, undefined);
     }
   }
 
   return {
     attempt,
+    refusal: getRefusal(attempt),
     isLoaded: !isPending,
     submit: submitPayment,
     dismiss: dismissAttempt,
+    abandon: abandonAttempt,
   };
 }

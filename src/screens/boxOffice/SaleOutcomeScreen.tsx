@@ -12,7 +12,7 @@ const DOUBLE_TAP_INTERVAL_MS = 500;
 type SaleOutcomeProps = BoxOfficeScreenProps<'SaleOutcome'>;
 
 function SaleOutcome({navigation}: SaleOutcomeProps) {
-  const {attempt, dismiss} = useSaleAttempt();
+  const {attempt, refusal, dismiss, abandon} = useSaleAttempt();
   const startNewSale = useSaleDraft(draft => draft.startNewSale);
   const restoreSale = useSaleDraft(draft => draft.restoreSale);
 
@@ -34,6 +34,11 @@ function SaleOutcome({navigation}: SaleOutcomeProps) {
   function openEmptyCart() {
     startNewSale(event.id);
     navigation.reset({index: 1, routes: cartRoutes});
+  }
+
+  function abandonSale() {
+    abandon();
+    openEmptyCart();
   }
 
   function reopenCheckout() {
@@ -67,7 +72,12 @@ function SaleOutcome({navigation}: SaleOutcomeProps) {
       );
     default:
       return (
-        <CheckingSale details={details} onLeave={() => navigation.goBack()} />
+        <CheckingSale
+          details={details}
+          refusal={refusal}
+          onLeave={() => navigation.goBack()}
+          onAbandon={abandonSale}
+        />
       );
   }
 }

@@ -17,7 +17,10 @@ const NOT_RECEIVED = createErrorResponse(404, 'payment_not_received');
 /** Makes a sale that gets no answer. Its checks get none until answerChecks is called. */
 async function loseSale(pay = confirmCash) {
   const phone = await launchIntoCheckout();
-  phone.api.on('POST /orders', GATEWAY_ERROR);
+  phone.api.on('POST /orders', ({body}) => {
+    phone.api.on(`POST /orders/${body.id}/resolve`, GATEWAY_ERROR);
+    return GATEWAY_ERROR;
+  });
   await pay();
   const {id} = phone.api.getRequests('POST /orders')[0].body;
 
@@ -90,6 +93,47 @@ describe('a cash sale without a response', () => {
     await answerChecks(NOT_RECEIVED);
 
     await pressControl('Cancel sale');
+
+    expect(screen.getByText('0 tickets')).toBeVisible();
+  });
+});
+
+describe('a sale whose check is refused', () => {
+  const FORBIDDEN = createErrorResponse(403, 'forbidden');
+
+  it('gives the reason and leaves the outcome open', async () => {
+    const {answerChecks} = await loseSale();
+
+    await answerChecks(FORBIDDEN);
+
+    expect(screen.getByText(/no longer has access/)).toBeVisible();
+    expect(screen.getByText(/may have gone through/)).toBeVisible();
+  });
+
+  it('completes when a later check is answered', async () => {
+    const {answerChecks} = await loseSale();
+    await answerChecks(FORBIDDEN);
+
+    await answerChecks({body: createSaleFixture()});
+
+    expect(screen.getByText('Sale complete')).toBeVisible();
+  });
+
+  it('is kept when the clerk leaves and returns', async () => {
+    const {answerChecks} = await loseSale();
+    await answerChecks(FORBIDDEN);
+
+    await pressControl('Leave box office');
+    await pressControl(/^Box office/);
+
+    expect(screen.getByText('Can’t check this sale')).toBeVisible();
+  });
+
+  it('makes way for a new sale when the clerk stops checking', async () => {
+    const {answerChecks} = await loseSale();
+    await answerChecks(FORBIDDEN);
+
+    await pressControl('Stop checking');
 
     expect(screen.getByText('0 tickets')).toBeVisible();
   });

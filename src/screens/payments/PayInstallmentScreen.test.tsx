@@ -37,7 +37,10 @@ async function openSheet(
   const phone = new TestPhone();
   await phone.storeSession();
   phone.api.on('GET /me/plans', {body: {plans: [plan]}});
-  phone.api.on(PAY_ROUTE, payResponse);
+  phone.api.on(PAY_ROUTE, ({body}) => {
+    phone.api.on(`POST /installments/${body.id}/resolve`, PENDING);
+    return payResponse;
+  });
   await phone.launch();
   await pressControl('Payments', 'tab');
   await pressControl('Pay installment');
@@ -310,4 +313,28 @@ it("offers the fan's saved cards", async () => {
     'autoComplete',
     'cc-number',
   );
+});
+
+describe('a payment whose check is refused', () => {
+  async function refuseCheck() {
+    const phone = await openSheet(PENDING);
+    await submitPayment();
+    serveOutcome(phone, createErrorResponse(404, 'not_found'));
+    await advanceTime(2 * CHECK_INTERVAL_MS);
+  }
+
+  it('says that the card may have been charged', async () => {
+    await refuseCheck();
+
+    expect(screen.getByText(/may have been charged/)).toBeVisible();
+  });
+
+  it('allows another payment after the fan stops checking', async () => {
+    await refuseCheck();
+    await pressControl('Check back later');
+
+    await pressControl('Stop checking');
+
+    expect(screen.getByRole('button', {name: 'Pay installment'})).toBeEnabled();
+  });
 });

@@ -3,17 +3,27 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {CheckingPayment} from '../../../components/CheckingPayment';
+import {ReceiptHeader} from '../../../components/Receipt';
 import {ScrollScreen} from '../../../components/ScrollScreen';
 import type {SaleDetails} from '../../../domain/sale';
+import {getRefusalReason} from '../../../i18n/errorMessages';
+import type {ApiError} from '../../../services/ApiError';
 import {AmountPanel} from './AmountPanel';
 import {SaleSummary} from './SaleSummary';
 
 interface CheckingSaleProps {
   details: SaleDetails;
+  refusal?: ApiError;
   onLeave: () => void;
+  onAbandon: () => void;
 }
 
-export function CheckingSale({details, onLeave}: CheckingSaleProps) {
+export function CheckingSale({
+  details,
+  refusal,
+  onLeave,
+  onAbandon,
+}: CheckingSaleProps) {
   const {t} = useTranslation();
   const {cart, method, tenderedCents} = details;
   const paymentKind = cart.totalCents === 0 ? 'free' : method;
@@ -23,8 +33,17 @@ export function CheckingSale({details, onLeave}: CheckingSaleProps) {
       footer={
         <>
           <AppText variant="caption" color="muted" className="text-center">
-            {t('boxOffice.checking.leaveHint')}
+            {refusal
+              ? t('boxOffice.refused.stopHint')
+              : t('boxOffice.checking.leaveHint')}
           </AppText>
+          {refusal && (
+            <Button
+              variant="surface"
+              label={t('payments.refused.stop')}
+              onPress={onAbandon}
+            />
+          )}
           <Button
             variant="surface"
             label={t('boxOffice.checking.leave')}
@@ -32,10 +51,21 @@ export function CheckingSale({details, onLeave}: CheckingSaleProps) {
           />
         </>
       }>
-      <CheckingPayment
-        title={t('boxOffice.checking.title')}
-        message={t(`boxOffice.checking.${paymentKind}Message`)}
-      />
+      {refusal ? (
+        <ReceiptHeader
+          icon="warning"
+          tone="warning"
+          title={t('boxOffice.refused.title')}
+          message={t('boxOffice.refused.message', {
+            reason: getRefusalReason(refusal),
+          })}
+        />
+      ) : (
+        <CheckingPayment
+          title={t('boxOffice.checking.title')}
+          message={t(`boxOffice.checking.${paymentKind}Message`)}
+        />
+      )}
       <View className="gap-3.5">
         {tenderedCents > 0 && (
           <AmountPanel

@@ -17,6 +17,7 @@ import {useInstallmentForm} from '../../../hooks/payments/useInstallmentForm';
 import {useInstallmentPayment} from '../../../hooks/payments/useInstallmentPayment';
 import {AmountFields} from './AmountFields';
 import {PaymentFailureBanner} from './PaymentFailureBanner';
+import {RefusedCheckBanner} from './RefusedCheckBanner';
 import {SubmitPaymentButton} from './SubmitPaymentButton';
 
 /** The form keeps its values while the sheet shows a check or a question. */
@@ -97,7 +98,14 @@ export function InstallmentFormSheet({plan}: {plan: Plan}) {
             onPress={closeSheet}
           />
         }>
-        <CheckingPayment />
+        {attempt.refusal ? (
+          <RefusedCheckBanner
+            refusal={attempt.refusal}
+            amountCents={attempt.details.amountCents}
+          />
+        ) : (
+          <CheckingPayment />
+        )}
       </Sheet>
     );
   }

@@ -8,12 +8,13 @@ import {useInstallmentPayment} from '../../../hooks/payments/useInstallmentPayme
 import {usePlans} from '../../../hooks/payments/usePlans';
 import {useSession} from '../../../hooks/session/useSession';
 import {PaymentFailureBanner} from './PaymentFailureBanner';
+import {RefusedCheckBanner} from './RefusedCheckBanner';
 
 /** Follows a payment whose sheet is closed, and opens its receipt on success. */
 function AttemptNotice() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {attempt, dismiss} = useInstallmentPayment();
+  const {attempt, refusal, dismiss, abandon} = useInstallmentPayment();
   const hasSucceeded = attempt?.status === 'succeeded';
 
   useEffect(() => {
@@ -31,6 +32,15 @@ function AttemptNotice() {
         error={attempt.error}
         onDismiss={dismiss}
         className="mb-3.5"
+      />
+    );
+  }
+  if (refusal) {
+    return (
+      <RefusedCheckBanner
+        refusal={refusal}
+        amountCents={attempt.details.amountCents}
+        onAbandon={abandon}
       />
     );
   }
