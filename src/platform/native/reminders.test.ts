@@ -98,6 +98,24 @@ describe('replaceAll', () => {
     expect(scheduledIds).toEqual([]);
   });
 
+  it('leaves an equal schedule in place', async () => {
+    await scheduler.replaceAll([gameReminder]);
+
+    await scheduler.replaceAll([{...gameReminder}]);
+
+    expect(notifee.cancelTriggerNotifications).toHaveBeenCalledTimes(1);
+  });
+
+  it('restores the schedule that a failed call cancelled', async () => {
+    await scheduler.replaceAll([gameReminder]);
+    notifee.createTriggerNotification.mockRejectedValueOnce(new Error('full'));
+    await expect(scheduler.replaceAll([paymentReminder])).rejects.toThrow();
+
+    await scheduler.replaceAll([gameReminder]);
+
+    expect(scheduledIds).toEqual(['game-1']);
+  });
+
   it('works again after a failed call', async () => {
     notifee.createTriggerNotification.mockRejectedValueOnce(new Error('full'));
     await expect(scheduler.replaceAll([gameReminder])).rejects.toThrow('full');

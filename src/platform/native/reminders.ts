@@ -39,10 +39,21 @@ async function replaceReminders(reminders: Reminder[]): Promise<void> {
 export function createReminderScheduler(): ReminderScheduler {
   // Without the queue, a sign-out could cancel while a sync is still scheduling.
   const enqueueTask = createSerialQueue();
+  /** Undefined while the phone's schedule is unknown: at launch or after a failure. */
+  let scheduledJson: string | undefined;
+
+  async function replaceIfChanged(reminders: Reminder[]): Promise<void> {
+    const json = JSON.stringify(reminders);
+    if (json !== scheduledJson) {
+      scheduledJson = undefined;
+      await replaceReminders(reminders);
+      scheduledJson = json;
+    }
+  }
 
   return {
     getPermission: getNotificationPermission,
-    replaceAll: reminders => enqueueTask(() => replaceReminders(reminders)),
+    replaceAll: reminders => enqueueTask(() => replaceIfChanged(reminders)),
     onOpen: registerTapHandlers(),
   };
 }
