@@ -13,6 +13,7 @@ export interface FakeCameraState {
   codeInView: string | null;
   /** True while a CameraView is mounted with isActive. */
   isActive: boolean;
+  hasTorch: boolean;
   isTorchOn: boolean;
   /** An active CameraView reports an error and delivers no frames. */
   isFailing: boolean;
@@ -30,6 +31,7 @@ export class FakeCamera
     super({
       codeInView: null,
       isActive: false,
+      hasTorch: true,
       isTorchOn: false,
       isFailing: false,
     });
@@ -84,6 +86,12 @@ function FakeCameraView({
     camera.setState({isActive, isTorchOn: isActive && isTorchOn});
     return () => camera.setState({isActive: false, isTorchOn: false});
   }, [camera, isActive, isTorchOn]);
+
+  useEffect(() => {
+    if (isActive) {
+      camera.viewProps?.onTorchDetected(camera.state.hasTorch);
+    }
+  }, [camera, isActive]);
 
   useEffect(() => {
     if (isActive && isFailing) {

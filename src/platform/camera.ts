@@ -6,6 +6,8 @@ export interface CameraViewProps {
   isTorchOn: boolean;
   /** Called for every frame that holds a QR code, so a code in view repeats. */
   onCodeScanned(text: string): void;
+  /** Called when the capture session starts. */
+  onTorchDetected(hasTorch: boolean): void;
   /** Called when the device has no camera or the capture session fails. */
   onError(error: Error): void;
 }

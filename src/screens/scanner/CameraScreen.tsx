@@ -43,6 +43,7 @@ export function CameraScreen({navigation}: GateScreenProps<'Camera'>) {
   const isAppActive = useIsAppActive();
   const isFocused = useIsFocused();
   const isForbidden = useManifestState(state => state.failure === 'forbidden');
+  const [hasTorch, setHasTorch] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
@@ -100,6 +101,7 @@ export function CameraScreen({navigation}: GateScreenProps<'Camera'>) {
             isActive={isAppActive && isFocused}
             isTorchOn={isTorchOn}
             onCodeScanned={text => scanner.handleFrame(text)}
+            onTorchDetected={setHasTorch}
             onError={() => setHasCameraFailed(true)}
           />
           <CameraScrim />
@@ -114,7 +116,8 @@ export function CameraScreen({navigation}: GateScreenProps<'Camera'>) {
           subtitle={formatEventName(event)}
           backButton={{variant: 'translucent'}}
           trailing={
-            hasCamera && (
+            hasCamera &&
+            hasTorch && (
               <IconButton
                 icon="flash"
                 variant={isTorchOn ? 'accent' : 'translucent'}

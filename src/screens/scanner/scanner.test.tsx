@@ -314,6 +314,14 @@ describe('the camera', () => {
     expect(phone.services.camera.state.isTorchOn).toBe(true);
   });
 
+  it('has no flashlight button on a phone without a torch', async () => {
+    phone.services.camera.setState({hasTorch: false});
+
+    await openScanner();
+
+    expect(screen.queryByRole('button', {name: /flashlight/})).toBeNull();
+  });
+
   it('keeps the screen awake', async () => {
     await openScanner();
 

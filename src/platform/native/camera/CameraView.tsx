@@ -8,6 +8,7 @@ export function CameraView({
   isActive,
   isTorchOn,
   onCodeScanned,
+  onTorchDetected,
   onError,
 }: CameraViewProps) {
   const cameraRef = useRef<CameraRef>(null);
@@ -25,6 +26,11 @@ export function CameraView({
     }
   }, [isRunning, isTorchOn]);
 
+  function handleStarted() {
+    setIsRunning(true);
+    onTorchDetected(cameraRef.current?.controller?.device.hasTorch ?? false);
+  }
+
   return (
     <Camera
       ref={cameraRef}
@@ -34,7 +40,7 @@ export function CameraView({
       isActive={isActive}
       orientationSource="interface"
       allowHapticsAndSystemSoundsPlayback
-      onStarted={() => setIsRunning(true)}
+      onStarted={handleStarted}
       onStopped={() => setIsRunning(false)}
       onError={onError}
     />

@@ -52,6 +52,7 @@ describe('CameraView', () => {
       isActive: true,
       isTorchOn: false,
       onCodeScanned: jest.fn(),
+      onTorchDetected: jest.fn(),
       onError: jest.fn(),
       ...overrides,
     };
@@ -61,6 +62,7 @@ describe('CameraView', () => {
       controller: {device: {hasTorch}, setTorchMode},
     };
     return {
+      onTorchDetected: props.onTorchDetected,
       onError: props.onError,
       setTorchMode,
       updateProps: changes => rerender(<CameraView {...props} {...changes} />),
@@ -94,6 +96,14 @@ describe('CameraView', () => {
     await emitCameraEvent('onError', error);
 
     expect(onError).toHaveBeenCalledWith(error);
+  });
+
+  it.each([true, false])('reports hasTorch %s on start', async hasTorch => {
+    const {onTorchDetected} = renderCamera({hasTorch});
+
+    await emitCameraEvent('onStarted');
+
+    expect(onTorchDetected).toHaveBeenCalledWith(hasTorch);
   });
 
   it('switches the torch while the session runs', async () => {
