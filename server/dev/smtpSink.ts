@@ -26,18 +26,27 @@ interface SmtpSinkOptions {
   /** Ephemeral by default. */
   port?: number;
   onMessage?: (message: ReceivedMessage) => void;
+  /** Makes the sink answer every recipient with this error reply. */
+  recipientReply?: {responseCode: number; text: string};
 }
 
 /** Starts a real SMTP server on loopback that keeps messages in memory. */
 export async function startSmtpSink({
   port = 0,
   onMessage,
+  recipientReply,
 }: SmtpSinkOptions = {}): Promise<SmtpSink> {
   const messages: ReceivedMessage[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
+    onRcptTo(_address, _session, callback) {
+      callback(
+        recipientReply &&
+          Object.assign(new Error(recipientReply.text), recipientReply),
+      );
+    },
     onData(stream, session, callback) {
       simpleParser(stream).then(mail => {
         const message = {

@@ -1,6 +1,8 @@
-import {describe, expect, it, vi} from 'vitest';
+import {describe, expect, it, onTestFinished, vi} from 'vitest';
+import {startSmtpSink} from '../../dev/smtpSink.js';
 import {connectClient} from '../database/pool.js';
 import {createId} from '../ids.js';
+import {createSmtpMailer} from '../mail/mailer.js';
 import {createTestContext} from '../testing/testContext.js';
 import {installJobQueues} from './queue.js';
 import {startJobWorkers} from './workers.js';
@@ -75,6 +77,32 @@ describe('the job queue', () => {
     );
     expect(rows).toEqual([{isDelayed: true}]);
   });
+
+  it.each([
+    [550, '5.1.1 No such user', 0],
+    [450, '4.2.1 Try again later', 1],
+    [530, 'Authentication required', 1],
+    [554, '5.7.1 Relay access denied', 1],
+  ])(
+    'after the recipient reply %i %s, retries %i email jobs',
+    async (responseCode, text, expectedCount) => {
+      const sink = await startSmtpSink({recipientReply: {responseCode, text}});
+      onTestFinished(() => sink.stop());
+      const mailer = createSmtpMailer({
+        SMTP_URL: sink.url,
+        MAIL_FROM: 'tickets@example.org',
+      });
+      const job = await createJob({
+        handler: () =>
+          mailer.send({to: 'pat@example.org', subject: 'Receipt', text: '$10'}),
+      });
+      await jobs.enqueue(job, {});
+
+      await runAllJobs(job);
+
+      expect(await runAllJobs(job)).toBe(expectedCount);
+    },
+  );
 
   it('refuses a job that has no queue', async () => {
     await expect(jobs.enqueue({name: 'unregistered'}, {})).rejects.toThrow(

@@ -4,6 +4,7 @@ import type {Pool, Queryable} from '../database/pool.js';
 import type {Transaction} from '../database/transaction.js';
 import type {Dependencies} from '../dependencies.js';
 import type {Logger} from '../logger.js';
+import {MailDeliveryError} from '../mail/mailer.js';
 import type {JobDefinition} from './job.js';
 
 const BATCH_SIZE = 20;
@@ -107,7 +108,11 @@ export class JobQueue {
           completedIds.push(id);
         } catch (error) {
           this.logger.error({err: error, job: name, jobId: id}, 'Job failed');
-          failedIds.push(id);
+          if (error instanceof MailDeliveryError && error.isRecipientRefused) {
+            completedIds.push(id);
+          } else {
+            failedIds.push(id);
+          }
         }
       }),
     );

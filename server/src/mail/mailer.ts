@@ -3,6 +3,9 @@ import type {Settings} from '../settings.js';
 
 const SMTP_TIMEOUT_MS = 10_000;
 
+/** Reply 530 and status 5.7.x refuse the sender's credentials or right to relay. */
+const AUTHORIZATION_REPLY_PATTERN = /^(530|5\d\d[ -]5\.7\.)/;
+
 export interface MailAttachment {
   filename: string;
   content: Buffer;
@@ -32,11 +35,29 @@ export class MailDeliveryError extends Error {
   constructor(
     readonly code: string | undefined,
     readonly responseCode: number | undefined,
+    /** The address itself was refused for good, so a retry cannot help. */
+    readonly isRecipientRefused = false,
   ) {
     super(
       `SMTP delivery failed with code ${code} and responseCode ${responseCode}`,
     );
   }
+}
+
+/** The fields that nodemailer adds to an error. */
+interface SmtpFailure {
+  code?: string;
+  command?: string;
+  response?: string;
+  responseCode?: number;
+}
+
+function isRecipientRefusal({command, response = ''}: SmtpFailure): boolean {
+  return (
+    command === 'RCPT TO' &&
+    response.startsWith('5') &&
+    !AUTHORIZATION_REPLY_PATTERN.test(response)
+  );
 }
 
 export function createSmtpMailer(
@@ -57,8 +78,12 @@ export function createSmtpMailer(
           to: {name: '', address: to},
         });
       } catch (error) {
-        const failure = error as {code?: string; responseCode?: number};
-        throw new MailDeliveryError(failure.code, failure.responseCode);
+        const failure = error as SmtpFailure;
+        throw new MailDeliveryError(
+          failure.code,
+          failure.responseCode,
+          isRecipientRefusal(failure),
+        );
       }
     },
     close: () => transport.close(),
