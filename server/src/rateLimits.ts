@@ -64,6 +64,7 @@ export function createRateLimits(pool: Pool) {
       600,
     ),
     walletPassesPerUser: new RateLimit(pool, 'wallet-passes-per-user', 60, 60),
+    closedIdsPerUser: new RateLimit(pool, 'closed-ids-per-user', 300, 3600),
   };
 }
 

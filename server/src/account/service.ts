@@ -2,6 +2,7 @@ import {deleteCode, hashEmail} from '../auth/codes.js';
 import type {Pool} from '../database/pool.js';
 import {runInTransaction} from '../database/transaction.js';
 import type {Dependencies} from '../dependencies.js';
+import {lockOwnedTickets} from '../scans/queries.js';
 import {getActiveSchool} from '../schools/queries.js';
 import {
   deleteUser,
@@ -34,6 +35,8 @@ export async function deleteAccount(
   await runInTransaction(pool, async transaction => {
     const {email} = await getUser(transaction, userId);
     await deleteCode(transaction, hashEmail(settings, email));
+    // A scan upload locks tickets, then its user. The same order avoids a deadlock.
+    await lockOwnedTickets(transaction, userId);
     await deleteUser(transaction, userId);
   });
 }

@@ -1,18 +1,11 @@
-import {expect, it, vi} from 'vitest';
+import {expect, it} from 'vitest';
 import {createAdminTestContext} from '../admin/testing/adminTestContext.js';
 import {BATCH_SIZE} from '../database/bulk.js';
 import {createBoxOfficeFixture} from '../testing/boxOffice.js';
+import {waitUntilBlocked} from '../testing/locks.js';
 import {findOrCreateUser} from '../users/queries.js';
 
 const {context, admin} = await createAdminTestContext();
-
-async function isWaitingForLock() {
-  const {rowCount} = await context.pool.query(
-    `SELECT 1 FROM pg_stat_activity
-     WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-  );
-  return rowCount > 0;
-}
 
 /** Sells one ticket while an import is blocked in its second batch. */
 async function sellDuringImport(capacity) {
@@ -35,7 +28,7 @@ async function sellDuringImport(capacity) {
         '--school',
         office.school.id,
       );
-      await vi.waitUntil(isWaitingForLock, {timeout: 20_000});
+      await waitUntilBlocked(context.pool);
       const sale = await context
         .createClient(office.seller)
         .post('/orders')

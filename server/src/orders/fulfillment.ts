@@ -5,7 +5,7 @@ import type {Payable} from '../payments/settlement.js';
 import {issueTickets} from '../tickets/issuing.js';
 import {releaseCapacity, type TicketQuantity} from '../ticketTypes/capacity.js';
 import {getTicketTypes, type TicketType} from '../ticketTypes/queries.js';
-import {getOrder, setOrderStatus} from './queries.js';
+import {getOrder, lockBuyer, setOrderStatus} from './queries.js';
 import {ticketEmailJob} from './ticketEmailJob.js';
 
 interface PaidOrder {
@@ -40,6 +40,7 @@ export const orderPayable: Payable = {
   kind: 'order',
 
   async complete(transaction, dependencies, orderId) {
+    await lockBuyer(transaction, orderId);
     const {order, userId} = await getOrder(transaction, orderId);
     const typeById = await getTicketTypes(
       transaction,

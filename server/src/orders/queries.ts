@@ -64,6 +64,18 @@ export async function listOrderEvents(
   return rows;
 }
 
+/** Waits for a running deletion of the buyer's account, and delays a later one. */
+export async function lockBuyer(
+  transaction: Transaction,
+  orderId: string,
+): Promise<void> {
+  await transaction.query(
+    `SELECT FROM users
+     WHERE id = (SELECT user_id FROM orders WHERE id = $1) FOR KEY SHARE`,
+    [orderId],
+  );
+}
+
 export async function setOrderStatus(
   transaction: Transaction,
   orderId: string,

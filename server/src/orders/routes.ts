@@ -138,6 +138,7 @@ export const orderRoutes: Route[] = [
     errors: {
       ...saleErrors,
       404: '`payment_not_received`: the sale was not recorded and never will be, because `id` is now closed.',
+      429: '`rate_limited`, with `retryAfterSeconds`: too many unknown ids were closed. `id` stays open.',
     },
     async handler({session: {userId}, params}, dependencies) {
       await closeUnknownOrder(dependencies, userId, params.id);

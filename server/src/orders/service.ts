@@ -1,5 +1,6 @@
 import pg from 'pg';
 import {ApiError} from '../apiError.js';
+import {createUnauthorizedError} from '../auth/sessions.js';
 import type {Transaction} from '../database/transaction.js';
 import type {Dependencies} from '../dependencies.js';
 import {isEventOnSale} from '../events/eventRules.js';
@@ -23,7 +24,6 @@ export interface AuthorizedOrder {
   staffUserId: string;
 }
 
-/** An order of another channel can have the id that the client chose. */
 async function insertOrder(
   transaction: Transaction,
   order: NewOrder,
@@ -31,10 +31,16 @@ async function insertOrder(
   try {
     await createOrders(transaction, [order]);
   } catch (error) {
-    throw error instanceof pg.DatabaseError &&
-      error.constraint === 'orders_pkey'
-      ? createIdempotencyConflictError(order.id)
-      : error;
+    switch (error instanceof pg.DatabaseError && error.constraint) {
+      // An order of another channel can have the id that the client chose.
+      case 'orders_pkey':
+        throw createIdempotencyConflictError(order.id);
+      // The seller's account was deleted during the request.
+      case 'orders_staff_user_id_fkey':
+        throw createUnauthorizedError();
+      default:
+        throw error;
+    }
   }
 }
 
@@ -97,10 +103,15 @@ export async function placeOrder(
  * id from then on. Such an id has no school, so the role at any school suffices.
  */
 export async function closeUnknownOrder(
-  {pool}: Dependencies,
+  dependencies: Dependencies,
   staffUserId: string,
   orderId: string,
 ): Promise<void> {
-  await requireRoleAtSchools(pool, staffUserId, [], 'boxoffice');
-  await closePaymentIfUnknown(pool, orderPayable.kind, orderId);
+  await requireRoleAtSchools(dependencies.pool, staffUserId, [], 'boxoffice');
+  await closePaymentIfUnknown(
+    dependencies,
+    staffUserId,
+    orderPayable.kind,
+    orderId,
+  );
 }

@@ -156,3 +156,35 @@ it('charges one of two concurrent $200.00 payments on a $200.00 balance', async 
   expect(responses.map(({status}) => status).sort()).toEqual([200, 422]);
   expect(cardProcessor.successfulCharges).toHaveLength(1);
 });
+
+describe('after a user has closed 300 unknown ids', () => {
+  async function exhaustLimit() {
+    const fixture = await createPlanFixture(context);
+    for (let count = 0; count < 300; count++) {
+      await fixture.client
+        .post(`/installments/${createId()}/resolve`)
+        .expect(404);
+    }
+    return fixture;
+  }
+
+  it('refuses to close another, which stays open', async () => {
+    const {payInstallment, client} = await exhaustLimit();
+    const id = createId();
+
+    const {body} = await client.post(`/installments/${id}/resolve`);
+
+    expect(body.code).toBe('rate_limited');
+    await payInstallment(1000, {id}).expect(200);
+  });
+
+  it('still gives the outcome of a payment', async () => {
+    const {payInstallment, client} = await exhaustLimit();
+    const id = createId();
+    await payInstallment(1000, {id});
+
+    const {status} = await client.post(`/installments/${id}/resolve`);
+
+    expect(status).toBe(200);
+  });
+});

@@ -1,9 +1,23 @@
 import {ApiError} from '../apiError.js';
 import type {Queryable} from '../database/pool.js';
 import type {Transaction} from '../database/transaction.js';
+import type {Dependencies} from '../dependencies.js';
 import {createIdempotencyConflictError} from './errors.js';
 
 export type PaymentKind = 'installment' | 'order';
+
+async function findRequest(
+  database: Queryable,
+  kind: PaymentKind,
+  id: string,
+): Promise<{storedHash: string | null} | undefined> {
+  const {rows} = await database.query<{storedHash: string | null}>(
+    `SELECT request_hash AS "storedHash" FROM payment_requests
+     WHERE kind = $1 AND id = $2`,
+    [kind, id],
+  );
+  return rows[0];
+}
 
 /**
  * Stores `requestHash` under `id` unless the id is taken, and returns the hash
@@ -24,11 +38,8 @@ async function registerId(
   if (rowCount === 1) {
     return {isNew: true, storedHash: requestHash};
   }
-  const {rows} = await database.query<{request_hash: string | null}>(
-    'SELECT request_hash FROM payment_requests WHERE kind = $1 AND id = $2',
-    [kind, id],
-  );
-  return {isNew: false, storedHash: rows[0]?.request_hash ?? null};
+  const request = await findRequest(database, kind, id);
+  return {isNew: false, storedHash: request?.storedHash ?? null};
 }
 
 /** Returns false if the same request already claimed `id`. */
@@ -60,14 +71,20 @@ export async function claimPaymentId(
 /**
  * Throws 404 `payment_not_received` unless a request has claimed `id`. That
  * answer is final: the id is closed, so a request still in transit is refused.
+ * Closing stores a row, so it counts against a rate limit of `userId`.
  */
 export async function closePaymentIfUnknown(
-  database: Queryable,
+  {pool, rateLimits}: Dependencies,
+  userId: string,
   kind: PaymentKind,
   id: string,
 ): Promise<void> {
-  const {storedHash} = await registerId(database, kind, id, null);
-  if (storedHash === null) {
+  let request = await findRequest(pool, kind, id);
+  if (!request) {
+    await rateLimits.closedIdsPerUser.consume(userId);
+    request = await registerId(pool, kind, id, null);
+  }
+  if (request.storedHash === null) {
     throw new ApiError(
       404,
       'payment_not_received',

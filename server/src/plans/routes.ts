@@ -112,9 +112,16 @@ export const planRoutes: Route[] = [
     errors: {
       402: DECLINE_DESCRIPTION,
       404: '`payment_not_received`: nothing was or will be charged under this id. `not_found`: the installment belongs to another user.',
+      429: '`rate_limited`, with `retryAfterSeconds`: too many unknown ids were closed. `id` stays open.',
     },
-    async handler({session, params}, {pool, clock}) {
-      await closePaymentIfUnknown(pool, 'installment', params.id);
+    async handler({session, params}, dependencies) {
+      const {pool, clock} = dependencies;
+      await closePaymentIfUnknown(
+        dependencies,
+        session.userId,
+        'installment',
+        params.id,
+      );
       return createPaymentResponse(
         await getInstallmentResult(
           pool,

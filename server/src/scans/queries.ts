@@ -38,7 +38,21 @@ export async function lockTickets(
   return new Map(rows.map(ticket => [ticket.id, ticket]));
 }
 
-/** Returns the scans that were inserted: the first of each id that was not stored. */
+/** Locks in the order of `lockTickets`. */
+export async function lockOwnedTickets(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  await transaction.query(
+    'SELECT FROM tickets WHERE owner_user_id = $1 ORDER BY id FOR NO KEY UPDATE',
+    [userId],
+  );
+}
+
+/**
+ * Returns the scans that were inserted: the first of each id that was not stored.
+ * If the account of `staffUserId` was just deleted, they are stored without a user.
+ */
 export async function insertNewScans(
   transaction: Transaction,
   staffUserId: string,
@@ -48,7 +62,8 @@ export async function insertNewScans(
   // The order keeps two uploads of the same scans from deadlocking.
   const {rows} = await transaction.query<{id: string}>(
     `INSERT INTO scans (id, event_id, ticket_id, gate, scanned_at, result, staff_user_id)
-     SELECT scan.*, $2 FROM json_to_recordset($1) AS scan(
+     SELECT scan.*, (SELECT id FROM users WHERE id = $2 FOR KEY SHARE)
+     FROM json_to_recordset($1) AS scan(
        id text, "eventId" text, "ticketId" text, gate text, "scannedAt" timestamptz, result text)
      ORDER BY scan.id
      ON CONFLICT (id) DO NOTHING
