@@ -132,6 +132,15 @@ describe('events update', () => {
     });
   });
 
+  it('clears a score', async () => {
+    const {event} = await createTicketFixture(context);
+    await admin.runCommand('events', 'update', event.id, '--score', '0-14');
+
+    await admin.runCommand('events', 'update', event.id, '--score', 'none');
+
+    expect(await getEvent(context.pool, event.id)).toEqual(event);
+  });
+
   it('issues passes for a game that joins a season', async () => {
     const school = await createSchoolFixture(context);
     const {season, ticketType} = await createSeasonFixture(context, school);

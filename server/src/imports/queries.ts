@@ -45,3 +45,39 @@ export async function listSchoolTicketTypes(
   );
   return rows;
 }
+
+export interface IssuedSeat {
+  seat: string;
+  /** Null for a season ticket. */
+  eventId: string | null;
+  seasonId: string | null;
+  email: string | null;
+  orderNumber: string;
+}
+
+/** The valid tickets and passes of `eventIds`, and what else is sold in `seasonIds`. */
+export async function listIssuedSeats(
+  database: Queryable,
+  eventIds: string[],
+  seasonIds: string[],
+): Promise<IssuedSeat[]> {
+  const {rows} = await database.query<IssuedSeat>(
+    `SELECT issued.seat, issued.event_id AS "eventId", issued.season_id AS "seasonId",
+            users.email, orders.number AS "orderNumber"
+     FROM (
+       SELECT seat, event_id, events.season_id, owner_user_id, order_id
+       FROM tickets JOIN events ON events.id = tickets.event_id
+       WHERE tickets.status = 'valid'
+         AND (events.id = ANY($1)
+              OR (events.season_id = ANY($2) AND season_ticket_id IS NULL))
+       UNION ALL
+       SELECT seat, NULL, season_id, owner_user_id, order_id
+       FROM season_tickets WHERE status = 'valid' AND season_id = ANY($2)
+     ) AS issued
+     JOIN orders ON orders.id = issued.order_id
+     LEFT JOIN users ON users.id = issued.owner_user_id
+     WHERE issued.seat IS NOT NULL`,
+    [eventIds, seasonIds],
+  );
+  return rows;
+}

@@ -156,6 +156,8 @@ export function createTicketRowSchema(
       type,
       quantity: cells.quantity,
       seat: formatSeat(cells),
+      // A section, or a label such as "General admission", holds many fans.
+      hasNumberedSeat: /\d/.test(cells.seat ?? ''),
       lot: cells.lot,
       reference: cells.order,
       plan: parsePlan(cells, type.name, context),

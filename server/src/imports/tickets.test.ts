@@ -365,3 +365,70 @@ it('issues each ticket once when one file is imported twice at the same time', a
   expect(results.map(result => result.exitCode)).toEqual([0, 0]);
   expect(await listTickets()).toHaveLength(1);
 });
+
+describe('a seat given to two fans', () => {
+  const PAT_SEAT = 'pat@example.org,Adult,F12,';
+  const JO_SEAT = 'jo@example.org,Adult,f-12,';
+  const PAT_SEASON = 'pat@example.org,Football season,F12,';
+  const JO_SEASON = 'jo@example.org,Football season,F12,';
+  const JO_SEASON_GAME = 'jo@example.org,Reserved,F12,';
+
+  beforeEach(async () => {
+    const {events} = await createSeasonFixture(context, school);
+    await createTicketTypeFixture(context, events[0], {name: 'Reserved'});
+  });
+
+  const CONFLICTS = [
+    ['a game', PAT_SEAT, JO_SEAT],
+    ['a season', PAT_SEASON, JO_SEASON],
+    ['a season, then one of its games', PAT_SEASON, JO_SEASON_GAME],
+    ['a game, then its season', JO_SEASON_GAME, PAT_SEASON],
+  ];
+
+  it.each(CONFLICTS)('is refused in one file for %s', async (_, ...rows) => {
+    const {errorOutput} = await importLines([HEADER, ...rows]);
+
+    expect(errorOutput).toMatch(/line 3, column seat: .* on line 2/);
+    expect(await listTickets()).toEqual([]);
+  });
+
+  it.each(CONFLICTS)(
+    'is refused across imports for %s',
+    async (_, firstRow, secondRow) => {
+      await importLines([HEADER, firstRow]);
+
+      const {errorOutput} = await importLines([HEADER, firstRow, secondRow]);
+
+      expect(errorOutput).toMatch(/line 3, column seat: .* in order /);
+    },
+  );
+
+  it('is issued once the first ticket is voided', async () => {
+    await importLines([HEADER, PAT_SEAT]);
+    const [{id}] = await listTickets();
+    await admin.runCommand('tickets', 'void', id);
+
+    const {output} = await importLines([HEADER, JO_SEAT]);
+
+    expect(output).toContain('1 issued');
+  });
+
+  it('is issued for different games', async () => {
+    const {output} = await importLines([HEADER, PAT_SEAT, JO_SEASON_GAME]);
+
+    expect(output).toContain('2 issued');
+  });
+
+  it.each([
+    ['seat', 'General admission'],
+    ['section', '104'],
+  ])('is not assumed from the %s "%s"', async (column, value) => {
+    const {output} = await importLines([
+      `email,type,${column}`,
+      `pat@example.org,Adult,${value}`,
+      `jo@example.org,Adult,${value}`,
+    ]);
+
+    expect(output).toContain('2 issued');
+  });
+});

@@ -23,6 +23,7 @@ import {
 } from './orderComparison.js';
 import {listSchoolTicketTypes} from './queries.js';
 import {parseRows} from './rows.js';
+import {listSeatProblems} from './seats.js';
 import {MAXIMUM_LINE_COUNT} from './textFile.js';
 import {
   createTicketRowSchema,
@@ -139,6 +140,7 @@ export async function importTickets(
     if (!allowSimilar) {
       assertNoReplacedOrders(comparison);
     }
+    assertNoProblems(await listSeatProblems(transaction, schoolId, newRows));
     const importId = createId();
     await saveImportedOrders(
       transaction,

@@ -24,10 +24,13 @@ import type {CommandContext, RunCommand} from '../runner.js';
 const scoreSchema = z
   .string()
   .regex(
-    /^\d+[-–:]\d+$/,
-    "Expected two scores, the school's first, such as 28-14",
+    /^(\d+[-–:]\d+|none)$/,
+    "Expected two scores, the school's first, such as 28-14, or none",
   )
   .transform(text => {
+    if (text === 'none') {
+      return {scoreUs: null, scoreThem: null};
+    }
     const [scoreUs, scoreThem] = text.split(/\D/).map(Number);
     return {scoreUs, scoreThem};
   });
@@ -140,7 +143,11 @@ export function addEventCommands(program: Command, runCommand: RunCommand) {
       '--starts-at <time>',
       'such as "2027-09-18 7:00 PM", in the school\'s time zone',
     )
-    .option('--score <us-them>', 'such as 28-14', createParser(scoreSchema))
+    .option(
+      '--score <us-them>',
+      'such as 28-14; "none" clears it',
+      createParser(scoreSchema),
+    )
     .option('--opponent <name>')
     .option('--venue <name>')
     .option(
