@@ -162,7 +162,7 @@ describe('verdicts', () => {
 
     expect(screen.getByText('Tailgate')).toBeOnTheScreen();
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'ACCEPT. Tailgate. Lot C',
+      'ACCEPT. Tailgate. Lot\u00A0C',
     );
   });
 
