@@ -81,9 +81,12 @@ test('each pass of a season ticket is legible on screen once scrolled to', async
     .poll(() => decodeQrCode(codes.first()))
     .toBe(getPayload(scenario.eventIds.nextGame));
   await page.getByText('Ticket number').nth(3).scrollIntoViewIfNeeded();
-  await expect
-    .poll(() => decodeQrCode(codes.last()))
-    .toBe(getPayload(scenario.eventIds.seasonFinale));
+  // The code that scrolled out of view can be removed during its screenshot.
+  await expect(async () =>
+    expect(await decodeQrCode(codes.last())).toBe(
+      getPayload(scenario.eventIds.seasonFinale),
+    ),
+  ).toPass();
   expect(await codes.count()).toBeLessThan(passes.length);
 });
 

@@ -20,6 +20,10 @@ const SERVER_ERROR = {
   status: 503,
   json: {code: 'service_unavailable', message: 'The database is unavailable'},
 };
+const FORBIDDEN = {
+  status: 403,
+  json: {code: 'forbidden', message: 'The boxoffice role is required'},
+};
 
 /** Holds matching requests until the returned function makes them all fail. */
 async function holdRequests(page: Page, path: string): Promise<() => void> {
@@ -118,8 +122,14 @@ test('box office: interrupted sales', async ({
   await device.setAirplaneMode(true);
   await capture('box-office-checking-offline');
 
-  await restoreNetwork();
+  await page.route('**/api/orders/*/resolve', route =>
+    route.fulfill(FORBIDDEN),
+  );
   await device.setAirplaneMode(false);
+  await expect(page.getByText('Can’t check this sale')).toBeVisible();
+  await capture('box-office-checking-refused');
+
+  await restoreNetwork();
   await waitForHeading(page, 'Sale didn’t go through');
   await capture('box-office-failed');
 

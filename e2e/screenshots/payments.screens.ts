@@ -110,6 +110,12 @@ test('unknown outcome and history', async ({
   await expectText(page, 'We’re confirming $100.00');
   await capture('payments-checking');
 
+  await page.route(paymentRequests, route =>
+    route.fulfill({status: 403, json: {code: 'forbidden', message: ''}}),
+  );
+  await expectText(page, 'Can’t check your payment');
+  await capture('payments-checking-refused');
+
   await page.unroute(paymentRequests);
   await expectText(page, 'nothing was charged');
   await capture('payments-not-received');

@@ -77,6 +77,12 @@ test('setup', async ({capture, device, page, scenario}) => {
   await startScanning(device);
   await expect(page.getByText('This game isn’t downloaded')).toBeVisible();
   await capture('scanner-not-downloaded');
+
+  await device.relaunch();
+  await page.getByRole('tab', {name: 'Profile'}).click();
+  await page.getByRole('button', {name: 'Sign out'}).click();
+  await expect(page.getByText('The school won’t get them')).toBeVisible();
+  await capture('profile-sign-out-unsynced');
 });
 
 test('download', async ({capture, devApi, device, page, scenario, stack}) => {
@@ -107,6 +113,13 @@ test('download', async ({capture, devApi, device, page, scenario, stack}) => {
   await expect(page.getByText('Couldn’t save the ticket list')).toBeVisible();
   await capture('scanner-download-storage-full');
 
+  await page.route('**/manifest?*', route =>
+    route.fulfill({status: 503, json: {code: 'unavailable', message: ''}}),
+  );
+  await expect(page.getByText('Couldn’t save the ticket list')).toBeHidden();
+  await capture('scanner-download-server-error');
+
+  await page.unrouteAll();
   await revokeGateRole(stack, scenario);
   await expect(page.getByText('Not allowed', {exact: true})).toBeVisible();
   await capture('scanner-not-allowed');

@@ -76,6 +76,16 @@ test('ticket list without tickets', async ({
   await device.relaunch({network: {isHanging: false}});
   await expect(page.getByText('No tickets yet for this school.')).toBeVisible();
   await capture('tickets-empty');
+
+  const launchTarget = {
+    type: 'game',
+    eventId: scenario.eventIds.nextGame,
+  } as const;
+  await device.relaunch({reminders: {launchTarget}});
+  await expect(
+    page.getByText('These tickets aren’t on this phone.'),
+  ).toBeVisible();
+  await capture('ticket-missing');
 });
 
 test('ticket detail', async ({capture, device, page, scenario}) => {
