@@ -9,11 +9,11 @@ const TRANSPILED_PACKAGES = [
   'nativewind',
 ];
 
-function createProject(platform, otherPlatform) {
+function createProject(platform, otherPlatform, directories) {
   return {
     displayName: platform,
     preset: '@react-native/jest-preset',
-    roots: ['<rootDir>/src', '<rootDir>/scripts'],
+    roots: directories.map(directory => `<rootDir>/${directory}`),
     haste: {defaultPlatform: platform, platforms: [platform, 'native']},
     resolver: 'react-native-reanimated/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -27,7 +27,15 @@ function createProject(platform, otherPlatform) {
 }
 
 module.exports = {
-  projects: [createProject('ios', 'android'), createProject('android', 'ios')],
+  projects: [
+    createProject('ios', 'android', ['src', 'scripts']),
+    // The other directories have no platform branches, so their tests run once.
+    createProject('android', 'ios', [
+      'src/navigation',
+      'src/platform',
+      'src/screens',
+    ]),
+  ],
   maxWorkers: '100%',
   testTimeout: 60_000,
 };

@@ -66,10 +66,7 @@ function TicketDetail({
   const {school, event} = activePass.group;
 
   return (
-    <ThemeScope
-      scheme="dark"
-      className="flex-1"
-      style={{paddingTop, paddingBottom}}>
+    <ThemeScope scheme="dark" className="flex-1" style={{paddingTop}}>
       <FocusedStatusBar />
       <SchoolGradient school={school} direction="vertical" />
       <TopBar
@@ -104,7 +101,9 @@ function TicketDetail({
             onSelectIndex={selectIndex}
           />
         )}
-        <View className="grow justify-end px-gutter pt-3">
+        <View
+          className="grow justify-end px-gutter pt-3"
+          style={{paddingBottom}}>
           <PassActions pass={activePass} mode={selection.mode} />
         </View>
       </ScrollView>
