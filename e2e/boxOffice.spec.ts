@@ -23,7 +23,7 @@ async function getBuyerTickets(devApi: DevApi, scenario: Scenario) {
 
 test.beforeEach(({device, scenario}) => launchIntoCart(device, scenario));
 
-test('acceptance 9: with 1 ticket left, selling 2 is sold out and selling 1 reaches the buyer', async ({
+test('with 1 ticket left, selling 2 is sold out and selling 1 reaches the buyer', async ({
   device,
   page,
   scenario,
@@ -48,7 +48,7 @@ test('acceptance 9: with 1 ticket left, selling 2 is sold out and selling 1 reac
   await expect(page.getByRole('button', {name: '1 ticket'})).toBeVisible();
 });
 
-test('acceptance 10: a $25 cash sale with $40 tendered shows $15 change', async ({
+test('a $25 cash sale with $40 tendered shows $15 change', async ({
   page,
   scenario,
 }) => {

@@ -25,11 +25,7 @@ test.beforeEach(async ({device, page, scenario}) => {
   await openScanner(device);
 });
 
-test('acceptance 4: accepts a valid ticket once', async ({
-  device,
-  page,
-  scenario,
-}) => {
+test('accepts a valid ticket once', async ({device, page, scenario}) => {
   const {qrPayload} = scenario.tickets.seasonPass;
 
   expect(await scanForVerdict(device, qrPayload)).toMatch(/^ACCEPT\. Season/);
@@ -40,7 +36,7 @@ test('acceptance 4: accepts a valid ticket once', async ({
   );
 });
 
-test('acceptance 5: queues a wrong-event scan offline and uploads it on reconnect', async ({
+test('queues a wrong-event scan offline and uploads it on reconnect', async ({
   device,
   page,
   scenario,
@@ -60,10 +56,7 @@ test('acceptance 5: queues a wrong-event scan offline and uploads it on reconnec
   ]);
 });
 
-test('acceptance 6: rejects an altered signature', async ({
-  device,
-  scenario,
-}) => {
+test('rejects an altered signature', async ({device, scenario}) => {
   const alteredPayload = alterSignature(scenario.tickets.single.qrPayload);
 
   expect(await scanForVerdict(device, alteredPayload)).toMatch(

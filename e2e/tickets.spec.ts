@@ -8,7 +8,7 @@ test.describe('with a synced wallet', () => {
     await expect(page.getByText('Ready offline')).toBeVisible();
   });
 
-  test('acceptance 3: shows a QR code after a relaunch in airplane mode', async ({
+  test('shows a QR code after a relaunch in airplane mode', async ({
     device,
     page,
     scenario,
@@ -139,7 +139,7 @@ test.describe('with a synced wallet', () => {
 test.describe('on a phone in Honolulu', () => {
   test.use({timezoneId: 'Pacific/Honolulu'});
 
-  test('acceptance 11: counts down to a game 1 day and 3 hours away', async ({
+  test('counts down to a game 1 day and 3 hours away', async ({
     devApi,
     device,
     page,
