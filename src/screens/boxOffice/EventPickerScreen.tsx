@@ -1,16 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import {CardSegment} from '../../components/Card';
-import {EmptyState} from '../../components/EmptyState';
+import {EventsPlaceholder} from '../../components/EventsPlaceholder';
 import {EventStatusChip} from '../../components/EventStatusChip';
 import {EventSummary} from '../../components/EventSummary';
 import {Icon} from '../../components/Icon';
-import {IconDisc} from '../../components/IconDisc';
 import {PullToRefresh} from '../../components/PullToRefresh';
 import {Screen} from '../../components/Screen';
 import {SectionLabel} from '../../components/SectionLabel';
 import {Skeleton, SkeletonRows} from '../../components/Skeleton';
-import {SyncPlaceholder} from '../../components/SyncPlaceholder';
 import {TopBar} from '../../components/TopBar';
 import {Touchable} from '../../components/Touchable';
 import {listEventsOnSale} from '../../domain/eventsOnSale';
@@ -26,22 +24,12 @@ import {OfflineNotice} from './components/OfflineNotice';
 
 function EmptyEventList() {
   const {t} = useTranslation();
-  const schedule = useEvents();
   return (
-    <SyncPlaceholder
-      state={schedule}
-      empty={
-        <EmptyState
-          illustration={<IconDisc icon="calendarRemove" size={96} />}
-          title={t('boxOffice.events.emptyTitle')}
-          message={t('boxOffice.events.emptyMessage')}
-          action={{
-            label: t('boxOffice.refresh'),
-            isLoading: schedule.isSyncing,
-            onPress: schedule.sync,
-          }}
-        />
-      }
+    <EventsPlaceholder
+      emptyText={{
+        title: t('boxOffice.events.emptyTitle'),
+        message: t('boxOffice.events.emptyMessage'),
+      }}
       errorText={{
         title: t('boxOffice.events.errorTitle'),
         message: t('common.errors.noResponse'),

@@ -3,13 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {IconDisc} from '../../components/IconDisc';
+import {EventsPlaceholder} from '../../components/EventsPlaceholder';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {PullToRefresh} from '../../components/PullToRefresh';
 import {Screen} from '../../components/Screen';
 import {Skeleton, SkeletonRows} from '../../components/Skeleton';
-import {SyncPlaceholder} from '../../components/SyncPlaceholder';
 import {TopBar} from '../../components/TopBar';
 import {findNextEvent} from '../../domain/events';
 import {listGates, listScannableEvents} from '../../domain/scans';
@@ -22,25 +20,15 @@ import type {ScannerScreenProps} from '../../navigation/ScannerNavigator';
 import {EventOption} from './components/EventOption';
 import {UnsyncedBanner} from './components/UnsyncedBanner';
 
-function EventsPlaceholder() {
+function SetupPlaceholder() {
   const {t} = useTranslation();
   const {school} = useSession();
-  const schedule = useEvents();
   return (
-    <SyncPlaceholder
-      state={schedule}
-      empty={
-        <EmptyState
-          illustration={<IconDisc icon="calendar" size={96} />}
-          title={t('scanner.setup.empty.title')}
-          message={t('scanner.setup.empty.message', {school: school.name})}
-          action={{
-            label: t('scanner.setup.empty.action'),
-            isLoading: schedule.isSyncing,
-            onPress: schedule.sync,
-          }}
-        />
-      }
+    <EventsPlaceholder
+      emptyText={{
+        title: t('scanner.setup.empty.title'),
+        message: t('scanner.setup.empty.message', {school: school.name}),
+      }}
       errorText={t('scanner.setup.notLoaded', {returnObjects: true})}
       skeleton={
         <Skeleton>
@@ -115,7 +103,7 @@ export function ScannerSetupScreen({
           />
         )}
         ListHeaderComponent={header}
-        ListEmptyComponent={<EventsPlaceholder />}
+        ListEmptyComponent={<SetupPlaceholder />}
         refreshControl={<PullToRefresh onRefresh={sync} />}
         contentContainerClassName="grow px-gutter"
       />

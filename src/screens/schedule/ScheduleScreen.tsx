@@ -1,13 +1,11 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {EmptyState} from '../../components/EmptyState';
-import {IconDisc} from '../../components/IconDisc';
+import {EventsPlaceholder} from '../../components/EventsPlaceholder';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {SchoolHeader} from '../../components/SchoolHeader';
 import {Screen} from '../../components/Screen';
 import {Skeleton, SkeletonBlock, SkeletonRows} from '../../components/Skeleton';
-import {SyncPlaceholder} from '../../components/SyncPlaceholder';
 import {listSports, selectSportEvents} from '../../domain/schedule';
 import {useEvents} from '../../hooks/schedule/useEvents';
 import {useSession} from '../../hooks/session/useSession';
@@ -17,22 +15,12 @@ import {SportFilter} from './components/SportFilter';
 function SchedulePlaceholder() {
   const {t} = useTranslation();
   const {school} = useSession();
-  const schedule = useEvents();
   return (
-    <SyncPlaceholder
-      state={schedule}
-      empty={
-        <EmptyState
-          illustration={<IconDisc icon="calendar" size={96} />}
-          title={t('schedule.empty.title')}
-          message={t('schedule.empty.message', {school: school.name})}
-          action={{
-            label: t('schedule.empty.action'),
-            isLoading: schedule.isSyncing,
-            onPress: schedule.sync,
-          }}
-        />
-      }
+    <EventsPlaceholder
+      emptyText={{
+        title: t('schedule.empty.title'),
+        message: t('schedule.empty.message', {school: school.name}),
+      }}
       errorText={t('schedule.notLoaded', {returnObjects: true})}
       skeleton={
         <Skeleton>
